@@ -1,0 +1,15 @@
+/**
+ * `GET /live` is a WebSocket. The client's first message is `{token}`; from then on the server
+ * says when something that this person may see has changed, and the client reads it again.
+ */
+export interface LiveMessage {
+  /** `ready` once the token is accepted: whatever happened before it was missed. */
+  type: 'ready' | 'changed';
+  /** The records that changed. Empty when there are too many, or none to name. */
+  ids: string[];
+  /** Whether it concerns this person's own plans, to-dos or membership. */
+  personal: boolean;
+}
+
+/** The close code for a token that is, or has become, invalid. */
+export const LIVE_SIGNED_OUT = 4401;

@@ -1,0 +1,40 @@
+import type { Directory } from './directory.ts';
+
+interface RoutedPlan {
+  ownerId: string;
+  departmentId: string;
+}
+
+/**
+ * Who decides: the nearest leader, from the plan's team upwards, who has the permission and no
+ * stake in the outcome. Past the root it is the organisation's owner, even for their own items.
+ */
+function deciderOf(
+  org: Directory,
+  plan: RoutedPlan,
+  permission: 'plan.approve' | 'score.give',
+  reporterId?: string,
+): string {
+  const team = org
+    .lineOf(plan.departmentId)
+    .find(
+      ({ leaderId }) =>
+        leaderId !== plan.ownerId &&
+        leaderId !== reporterId &&
+        org.has(org.person(leaderId), permission),
+    );
+  return team?.leaderId ?? org.ownerId;
+}
+
+/** Who decides the plan itself or, given its reporter, one of its reports. */
+export const approverOf = (org: Directory, plan: RoutedPlan, reporterId?: string) =>
+  deciderOf(org, plan, 'plan.approve', reporterId);
+
+export const scorerOf = (org: Directory, plan: RoutedPlan) => deciderOf(org, plan, 'score.give');
+
+/** Who is asked to admit an applicant: the owner, and the leader of the team that invited them. */
+export function admittersOf(org: Directory, teamId: string | null): string[] {
+  const leader = teamId === null ? null : org.person(org.team(teamId).leaderId);
+  const asksLeader = leader && leader.id !== org.ownerId && org.has(leader, 'team.manage');
+  return asksLeader ? [org.ownerId, leader.id] : [org.ownerId];
+}
