@@ -1,0 +1,109 @@
+import { audienceOf, type Audience } from '@pacemark/domain/audience';
+import { approverOf, scorerOf } from '@pacemark/domain/routing';
+import { sql, type SqlBool } from 'kysely';
+import { announceTo, type OrgContext } from '../core/context.ts';
+import { inBatches } from '../db/batches.ts';
+import { flag, fromJson } from '../db/tables.ts';
+import { OPEN } from '../todos/todo-store.ts';
+
+/** Every plan of the organisation, or a few hundred at most by id. */
+type Scope = 'all' | readonly string[];
+
+async function loadRouted({ db, org }: OrgContext, scope: Scope) {
+  const inScope =
+    scope === 'all'
+      ? sql<SqlBool>`plans."orgId" = ${org.id}`
+      : sql<SqlBool>`plans.id in (${sql.join(scope)})`;
+  const plans = await db
+    .selectFrom('plans')
+    .select(['id', 'status', 'ownerId', 'createdBy', 'departmentId', 'approvedBy', 'rejectedBy'])
+    .select(['visibility', 'visibleDeptIds', 'visibleUserIds'])
+    .select(['approverId', 'scorerId', 'isPublic'])
+    .where(inScope)
+    .execute();
+  const todos = await db
+    .selectFrom('todos')
+    .innerJoin('plans', 'plans.id', 'todos.planId')
+    .leftJoin('reports', 'reports.id', 'todos.refId')
+    .select(['todos.id', 'plans.id as planId', 'assigneeId', 'reporterId'])
+    .where('done', '=', OPEN)
+    .where('kind', 'in', ['planApproval', 'reportApproval'])
+    .where(inScope)
+    .execute();
+  const listed = await db
+    .selectFrom('planAudience')
+    .innerJoin('plans', 'plans.id', 'planAudience.planId')
+    .select(['planId', 'principalId'])
+    .where(inScope)
+    .execute();
+  const todosByPlan = Map.groupBy(todos, (todo) => todo.planId);
+  const listedByPlan = Map.groupBy(listed, (row) => row.planId);
+  return plans.map((plan) => ({
+    plan,
+    todos: todosByPlan.get(plan.id) ?? [],
+    listed: listedByPlan.get(plan.id)?.map((row) => row.principalId) ?? [],
+  }));
+}
+
+async function storeAudience({ db }: OrgContext, planId: string, from: string[], to: Audience) {
+  const wanted = to === 'all' ? [] : to;
+  const leaving = from.filter((id) => !wanted.includes(id));
+  const joining = wanted.filter((id) => !from.includes(id));
+  await inBatches(leaving, (ids) =>
+    db
+      .deleteFrom('planAudience')
+      .where('planId', '=', planId)
+      .where('principalId', 'in', ids)
+      .execute(),
+  );
+  await inBatches(joining, (ids) =>
+    db
+      .insertInto('planAudience')
+      .values(ids.map((principalId) => ({ planId, principalId })))
+      .execute(),
+  );
+}
+
+/**
+ * Works out again who decides, who scores and who sees each plan, moves open to-dos to match, and
+ * stores what differs. Plans given by id are announced to their audience, old and new.
+ */
+export async function routePlans(ctx: OrgContext, scope: Scope): Promise<void> {
+  const { db, org } = ctx;
+  for (const { plan, todos, listed } of await loadRouted(ctx, scope)) {
+    const reviewerIds: string[] = [];
+    for (const todo of todos) {
+      const assigneeId = approverOf(org, plan, todo.reporterId ?? undefined);
+      reviewerIds.push(assigneeId);
+      if (assigneeId === todo.assigneeId) continue;
+      await db.updateTable('todos').set({ assigneeId }).where('id', '=', todo.id).execute();
+      announceTo(ctx, [todo.assigneeId, assigneeId]);
+    }
+
+    const visibleDeptIds = fromJson(plan.visibleDeptIds);
+    const visibleUserIds = fromJson(plan.visibleUserIds);
+    const audience = audienceOf(org, { ...plan, visibleDeptIds, visibleUserIds }, reviewerIds);
+    await storeAudience(ctx, plan.id, listed, audience);
+
+    const approverId = approverOf(org, plan);
+    const scorerId = scorerOf(org, plan);
+    const isPublic = flag(audience === 'all');
+    if (
+      approverId !== plan.approverId ||
+      scorerId !== plan.scorerId ||
+      isPublic !== plan.isPublic
+    ) {
+      await db
+        .updateTable('plans')
+        .set({ approverId, scorerId, isPublic })
+        .where('id', '=', plan.id)
+        .execute();
+    }
+
+    if (scope !== 'all') {
+      const told = plan.isPublic || audience === 'all' ? 'all' : [...listed, ...audience];
+      const personal = plan.status === 'closed' ? [plan.ownerId, scorerId] : [plan.ownerId];
+      ctx.changes.push({ orgId: org.id, ids: [plan.id], audience: told, personal });
+    }
+  }
+}
