@@ -22,4 +22,10 @@ export const limits = {
   indicatorTotal: 8e12,
   earliestDate: '2000-01-01',
   latestDate: '2199-12-31',
+  idempotencyKey: 255,
+  /** For each signed-in person; before sign-in, for each client address. */
+  requestsPerMinute: 12_000,
+  joinAttemptsPerTenMinutes: 10,
+  socketsPerPerson: 20,
+  socketsPerServer: 20_000,
 } as const;

@@ -3,6 +3,7 @@ import { DAY_MS, HOUR_MS } from '@pacemark/domain/calendar';
 import { notSignedIn } from '@pacemark/domain/refusal';
 import type { BaseContext } from '../core/context.ts';
 import type { Services } from '../core/services.ts';
+import { inBatches } from '../db/batches.ts';
 
 export const SESSION_IDLE_MS = 90 * DAY_MS;
 /** Use is noted this seldom, so that reading hardly ever writes. */
@@ -50,6 +51,20 @@ export async function findSession({ store, clock }: Services, token: string): Pr
   const { userId, orgId, directoryVersion, nextDueAt } = row;
   const organisation = orgId && directoryVersion ? { orgId, directoryVersion, nextDueAt } : null;
   return { tokenHash, userId, organisation };
+}
+
+/** Those of the tokens that have been ended. */
+export async function endedAmong({ store }: Services, tokenHashes: string[]): Promise<Set<string>> {
+  const ended = new Set(tokenHashes);
+  await inBatches(tokenHashes, async (batch) => {
+    const live = await store.db
+      .selectFrom('sessions')
+      .select('tokenHash')
+      .where('tokenHash', 'in', batch)
+      .execute();
+    for (const { tokenHash } of live) ended.delete(tokenHash);
+  });
+  return ended;
 }
 
 /** Ends one token, or all of one user's. */

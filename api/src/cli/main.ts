@@ -1,26 +1,41 @@
-import { Command, Option } from 'commander';
+import { Command, type Option } from 'commander';
+import manifest from '../../package.json' with { type: 'json' };
+import { backup, restore } from './backup.ts';
+import { Failure } from './failure.ts';
+import { flags } from './flags.ts';
 import { serve, type ServeOptions } from './serve.ts';
 
-const program = new Command('pacemark');
+const program = new Command('pacemark')
+  .description('Team plans, approved progress reports and appraisals.')
+  .version(manifest.version);
 
-const listening = (command: Command) =>
-  command
-    .option('--port <port>', 'port to listen on', Number, 4700)
-    .option('--host <address>', 'address to listen on');
+function command(usage: string, description: string, options: Option[]): Command {
+  const added = program.command(usage).description(description);
+  for (const option of options) added.addOption(option);
+  return added;
+}
 
-listening(program.command('serve').description('run the server and its web app'))
-  .option('--data <dir>', 'folder for the database and attachments', 'data')
-  .option('--database-url <url>', 'use this PostgreSQL database instead of SQLite')
-  .addOption(
-    new Option('--smtp-url <url>', 'mail sign-in codes through this server').env('SMTP_URL'),
-  )
-  .option('--mail-from <address>', 'sender of those mails', 'Pacemark <pacemark@localhost>')
-  .option('--open-signup', 'let people create further organisations')
-  .option('--stand-in', 'an empty in-memory server that takes the code 000000')
-  .action(serve);
+const { port, host, data, databaseUrl } = flags;
+command('serve', 'run the server and its web app', Object.values(flags)).action(serve);
+command('demo', 'run the stand-in with a sample organisation', [port, host]).action(
+  (options: ServeOptions) => serve({ ...options, standIn: true, demo: true }),
+);
+command('backup <folder>', 'copy the data to a new folder; the server may be running', [
+  data,
+  databaseUrl,
+]).action(backup);
+command('restore <folder>', 'copy a backup to a new or empty data folder', [
+  data,
+  databaseUrl,
+]).action(restore);
 
-listening(
-  program.command('demo').description('run the stand-in with a sample organisation'),
-).action((options: ServeOptions) => serve({ ...options, standIn: true, demo: true }));
+// A log on a full disk, or a closed pipe, must not end the server.
+for (const output of [process.stdout, process.stderr]) output.on('error', () => undefined);
 
-await program.parseAsync();
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (!(error instanceof Failure)) throw error;
+  console.error(error.message);
+  process.exit(1);
+}

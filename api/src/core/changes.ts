@@ -1,3 +1,4 @@
+import { EventEmitter } from 'node:events';
 import type { Audience } from '@pacemark/domain/audience';
 
 /** Something that a committed transaction changed, and who may be told. */
@@ -12,18 +13,13 @@ export interface Change {
   endedSessions?: readonly string[];
 }
 
-export type ChangeListener = (changes: readonly Change[]) => void;
-
-export class ChangeBus {
-  private readonly listeners = new Set<ChangeListener>();
-
-  publish(changes: readonly Change[]): void {
-    for (const listener of this.listeners) listener(changes);
-  }
-
-  /** Returns the function that unsubscribes. */
-  subscribe(listener: ChangeListener): () => void {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  }
+interface ChangeEvents {
+  /** This server has committed them. */
+  committed: [changes: readonly Change[]];
+  /** Another server has. */
+  relayed: [changes: readonly Change[]];
+  /** Some of another server's may not have arrived. */
+  missed: [];
 }
+
+export class ChangeBus extends EventEmitter<ChangeEvents> {}

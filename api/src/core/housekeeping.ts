@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { HOUR_MS } from '@pacemark/domain/calendar';
 import { SESSION_IDLE_MS } from '../auth/sessions.ts';
 import { CODE_LIFE_MS } from '../auth/sign-in.ts';
@@ -24,11 +25,19 @@ async function forgetExpired({ store: { db }, clock }: Services): Promise<void> 
     .execute();
 }
 
-/** Returns the function that stops it. */
+/** Returns the function that stops it, once the chore in hand is done. */
 export function startHousekeeping(services: Services, onError: (error: unknown) => void) {
-  const timers = [
-    setInterval(() => void settleAllOrganisations(services).catch(onError), SETTLE_EVERY_MS),
-    setInterval(() => void forgetExpired(services).catch(onError), HOUR_MS),
-  ];
-  return () => timers.forEach(clearInterval);
+  const stopping = new AbortController();
+  const { signal } = stopping;
+  async function repeat(chore: (services: Services) => Promise<void>, everyMs: number) {
+    while (!signal.aborted) {
+      await chore(services).catch(onError);
+      await sleep(everyMs, undefined, { signal }).catch(() => undefined);
+    }
+  }
+  const chores = [repeat(settleAllOrganisations, SETTLE_EVERY_MS), repeat(forgetExpired, HOUR_MS)];
+  return async () => {
+    stopping.abort();
+    await Promise.all(chores);
+  };
 }

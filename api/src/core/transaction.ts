@@ -8,10 +8,10 @@ export async function transact<Result>(
   work: (ctx: BaseContext) => Promise<Result>,
 ): Promise<Result> {
   const changes: BaseContext['changes'] = [];
-  const result = await services.store.db
-    .transaction()
-    .execute((db) => work({ services, db, changes, now: services.clock.now() }));
-  if (changes.length > 0) services.changes.publish(changes);
+  const result = await services.store.transaction((db) =>
+    work({ services, db, changes, now: services.clock.now() }),
+  );
+  if (changes.length > 0) services.changes.emit('committed', changes);
   return result;
 }
 

@@ -1,31 +1,27 @@
-import { Kysely, PostgresDialect, sql } from 'kysely';
-import pg from 'pg';
+import { CompiledQuery, Kysely, PostgresDialect } from 'kysely';
+import { openPool } from './postgres-pool.ts';
 import type { Store } from './store.ts';
 import type { Tables } from './tables.ts';
 
-// Every stored integer and sum is a safe JavaScript integer.
-const types = new pg.TypeOverrides();
-types.setTypeParser(pg.types.builtins.INT8, Number);
-types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+const LOCK_WHOLE = 'select pg_advisory_xact_lock(hashtextextended($1, 0))';
+const LOCK_PART = `select pg_advisory_xact_lock_shared(hashtextextended($1, 0)),
+  pg_advisory_xact_lock(hashtextextended($2, 0))`;
 
-const keyOf = (name: string) => sql`hashtextextended(${name}, 0)`;
-
-export function openPostgres(connectionString: string): Store {
-  const pool = new pg.Pool({ connectionString, types });
-  // An idle connection that drops is replaced on the next query.
-  pool.on('error', () => undefined);
+/** A statement unanswered after `queryTimeoutMs` counts as a lost database; 0 waits for ever. */
+export function openPostgres(connectionString: string, { queryTimeoutMs = 0 } = {}): Store {
+  const pool = openPool(connectionString, queryTimeoutMs);
   const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
   return {
     db,
     dialect: 'postgres',
     async lock(transaction, scope, part) {
-      const locks =
+      await transaction.executeQuery(
         part === undefined
-          ? sql`pg_advisory_xact_lock(${keyOf(scope)})`
-          : sql`pg_advisory_xact_lock_shared(${keyOf(scope)}),
-                pg_advisory_xact_lock(${keyOf(`${scope}/${part}`)})`;
-      await sql`select ${locks}`.execute(transaction);
+          ? CompiledQuery.raw(LOCK_WHOLE, [scope])
+          : CompiledQuery.raw(LOCK_PART, [scope, `${scope}/${part}`]),
+      );
     },
+    transaction: (work) => db.transaction().execute(work),
     snapshot: (read) =>
       db
         .transaction()

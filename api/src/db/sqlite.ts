@@ -10,6 +10,7 @@ import {
   type TransactionSettings,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { withGroupCommit } from './group-commit.ts';
 import type { Store } from './store.ts';
 import type { Tables } from './tables.ts';
 
@@ -48,6 +49,8 @@ export function openSqlite(file: string): Store {
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
+  // Keeps what undoes a savepoint off the disk.
+  connection.pragma('temp_store = MEMORY');
   const database = withStatementCache(connection);
   const dialect = new (class extends SqliteDialect {
     override createDriver = () => new ImmediateDriver({ database });
@@ -59,6 +62,7 @@ export function openSqlite(file: string): Store {
     dialect: 'sqlite',
     // One transaction runs at a time, so each already holds everything.
     lock: () => Promise.resolve(),
+    transaction: withGroupCommit(db),
     snapshot: (read) => db.transaction().setAccessMode('read only').execute(read),
   };
 }

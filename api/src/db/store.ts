@@ -13,6 +13,8 @@ export interface Store {
    * while other transactions hold other parts.
    */
   lock(transaction: Db, scope: string, part?: string): Promise<void>;
+  /** Settles once all of `work` is on disk, or none of it is. */
+  transaction<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
   /** Runs several reads against one moment's data. */
   snapshot<Result>(read: (db: Db) => Promise<Result>): Promise<Result>;
 }

@@ -1,4 +1,5 @@
 import { DAY_MS } from '@pacemark/domain/calendar';
+import { limits } from '@pacemark/domain/limits';
 import { invalid, Refusal } from '@pacemark/domain/refusal';
 import type { FastifyRequest } from 'fastify';
 import { sha256 } from '../auth/sessions.ts';
@@ -6,7 +7,6 @@ import type { BaseContext } from '../core/context.ts';
 import { fromJson, toJson } from '../db/tables.ts';
 
 export const KEY_LIFE_MS = 90 * DAY_MS;
-const LONGEST_KEY = 255;
 
 const keyReused = () =>
   new Refusal(422, 'This Idempotency-Key was already used for another request.');
@@ -23,8 +23,11 @@ export async function onceForKey(
 ): Promise<unknown> {
   const key = request.headers['idempotency-key'];
   if (request.method !== 'POST' || key === undefined) return write();
-  if (typeof key !== 'string' || key === '' || key.length > LONGEST_KEY) {
-    throw invalid('Idempotency-Key', `An Idempotency-Key has 1 to ${LONGEST_KEY} characters.`);
+  if (typeof key !== 'string' || key === '' || key.length > limits.idempotencyKey) {
+    throw invalid(
+      'Idempotency-Key',
+      `An Idempotency-Key has 1 to ${limits.idempotencyKey} characters.`,
+    );
   }
 
   const fingerprint = sha256(JSON.stringify([request.url, content]));

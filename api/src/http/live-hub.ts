@@ -2,12 +2,14 @@ import { isInAudience } from '@pacemark/domain/audience';
 import { LIVE_SIGNED_OUT, type LiveMessage } from '@pacemark/domain/contract/live';
 import type { Directory } from '@pacemark/domain/directory';
 import type { WebSocket } from 'ws';
+import { endedAmong } from '../auth/sessions.ts';
 import type { Change } from '../core/changes.ts';
 import type { Services } from '../core/services.ts';
 
 /** Onlookers are told at most this often, however busy the organisation is. */
-const BROADCAST_EVERY_MS = 250;
+const BROADCAST_EVERY_MS = 125;
 const MOST_IDS = 50;
+const SERVICE_RESTART = 1012;
 
 interface Listener {
   socket: WebSocket;
@@ -15,10 +17,13 @@ interface Listener {
   tokenHash: string;
 }
 
-function send(socket: WebSocket, type: LiveMessage['type'], ids: string[], personal: boolean) {
-  const message: LiveMessage = { type, ids: ids.length > MOST_IDS ? [] : ids, personal };
-  socket.send(JSON.stringify(message));
+function encode(type: LiveMessage['type'], ids: string[], personal: boolean): string {
+  const distinct = [...new Set(ids)];
+  const message: LiveMessage = { type, ids: distinct.length > MOST_IDS ? [] : distinct, personal };
+  return JSON.stringify(message);
 }
+const READY = encode('ready', [], true);
+const PERSONAL = encode('changed', [], true);
 
 /** Tells each connected person of the changes that they may see, and of no others. */
 export class LiveHub {
@@ -31,6 +36,18 @@ export class LiveHub {
   constructor(services: Services, onError: (error: unknown) => void) {
     this.services = services;
     this.onError = onError;
+    services.changes.on('committed', this.receive).on('relayed', this.receive);
+    services.changes.on('missed', this.catchUp);
+  }
+
+  stop(): void {
+    this.services.changes.off('committed', this.receive).off('relayed', this.receive);
+    this.services.changes.off('missed', this.catchUp);
+    if (this.cooldown) clearTimeout(this.cooldown);
+  }
+
+  socketsOf(userId: string): number {
+    return this.listeners.get(userId)?.size ?? 0;
   }
 
   add(listener: Listener): void {
@@ -41,26 +58,47 @@ export class LiveHub {
       own.delete(listener);
       if (own.size === 0) this.listeners.delete(userId);
     });
-    send(socket, 'ready', [], true);
+    socket.send(READY);
   }
 
-  receive(changes: readonly Change[]): void {
+  private everyone(): Listener[] {
+    return [...this.listeners.values()].flatMap((own) => [...own]);
+  }
+
+  private readonly receive = (changes: readonly Change[]): void => {
     if (this.listeners.size === 0) return;
-    const ended = new Set(changes.flatMap((change) => change.endedSessions ?? []));
-    if (ended.size > 0) {
-      for (const { socket, tokenHash } of [...this.listeners.values()].flatMap((own) => [...own])) {
-        if (ended.has(tokenHash)) socket.close(LIVE_SIGNED_OUT);
-      }
-    }
+    this.signOut(new Set(changes.flatMap((change) => change.endedSessions ?? [])));
     for (const userId of new Set(changes.flatMap((change) => change.personal))) {
-      for (const { socket } of this.listeners.get(userId) ?? []) send(socket, 'changed', [], true);
+      for (const { socket } of this.listeners.get(userId) ?? []) socket.send(PERSONAL);
     }
     for (const change of changes) if (change.orgId !== null) this.waiting.push(change);
     if (!this.cooldown) this.broadcast();
+  };
+
+  /** Among what was missed may be a sign-out, so tokens are checked before all read afresh. */
+  private readonly catchUp = (): void => {
+    const listeners = this.everyone();
+    const tokenHashes = listeners.map((listener) => listener.tokenHash);
+    endedAmong(this.services, tokenHashes).then(
+      (ended) => {
+        this.signOut(ended);
+        for (const { socket } of listeners) socket.send(READY);
+      },
+      (error: unknown) => this.startOver(error),
+    );
+  };
+
+  /** When the hub cannot work out whom to tell, clients reconnect and read afresh. */
+  private startOver(error: unknown): void {
+    this.onError(error);
+    for (const { socket } of this.everyone()) socket.close(SERVICE_RESTART);
   }
 
-  stop(): void {
-    if (this.cooldown) clearTimeout(this.cooldown);
+  private signOut(tokenHashes: Set<string>): void {
+    if (tokenHashes.size === 0) return;
+    for (const { socket, tokenHash } of this.everyone()) {
+      if (tokenHashes.has(tokenHash)) socket.close(LIVE_SIGNED_OUT);
+    }
   }
 
   private broadcast(): void {
@@ -72,7 +110,7 @@ export class LiveHub {
     for (const [orgId, ofOrg] of Map.groupBy(changes, (change) => change.orgId ?? '')) {
       this.currentDirectory(orgId)
         .then((org) => this.tellAudiences(org, ofOrg))
-        .catch(this.onError);
+        .catch((error: unknown) => this.startOver(error));
     }
   }
 
@@ -86,14 +124,26 @@ export class LiveHub {
   }
 
   private tellAudiences(org: Directory, changes: Change[]): void {
+    const open = changes.filter(({ audience }) => audience === 'all');
+    const limited = changes.filter(({ audience }) => audience !== 'all');
+    // Most people see only what everyone does, and so share one message.
+    const messageOf = (seen: Change[]) =>
+      seen.length > 0 &&
+      encode(
+        'changed',
+        seen.flatMap((change) => change.ids),
+        false,
+      );
+    const common = messageOf(open);
+    const named = new Set(limited.flatMap(({ audience }) => audience));
     for (const [userId, own] of this.listeners) {
       const person = org.people.get(userId);
-      const seen = person
-        ? changes.filter(({ audience }) => isInAudience(org, person, audience))
-        : [];
-      if (seen.length === 0) continue;
-      const ids = [...new Set(seen.flatMap((change) => change.ids))];
-      for (const { socket } of own) send(socket, 'changed', ids, false);
+      if (!person?.active) continue;
+      const isNamed = named.size > 0 && org.principalsOf(person).some((id) => named.has(id));
+      const message = isNamed
+        ? messageOf(changes.filter(({ audience }) => isInAudience(org, person, audience)))
+        : common;
+      if (message) for (const { socket } of own) socket.send(message);
     }
   }
 }

@@ -1,5 +1,6 @@
 import websocket from '@fastify/websocket';
 import { LIVE_SIGNED_OUT } from '@pacemark/domain/contract/live';
+import { limits } from '@pacemark/domain/limits';
 import { Refusal } from '@pacemark/domain/refusal';
 import type { FastifyInstance } from 'fastify';
 import type { WebSocket } from 'ws';
@@ -7,6 +8,8 @@ import * as z from 'zod';
 import { findSession } from '../auth/sessions.ts';
 import type { Services } from '../core/services.ts';
 import { LiveHub } from './live-hub.ts';
+import { logFailure } from './problems.ts';
+import type { RateLimits } from './rate-limits.ts';
 
 const GREETING_WITHIN_MS = 10_000;
 /** Keeps proxies from closing a quiet socket, and finds the ones whose phone has gone. */
@@ -15,6 +18,14 @@ const POLICY_VIOLATION = 1008;
 const TRY_AGAIN_LATER = 1013;
 
 const greeting = z.object({ token: z.string() });
+
+function tokenIn(message: Buffer): string | undefined {
+  try {
+    return greeting.parse(JSON.parse(message.toString())).token;
+  } catch {
+    return undefined;
+  }
+}
 
 function keepAlive(socket: WebSocket): void {
   let answered = true;
@@ -27,24 +38,29 @@ function keepAlive(socket: WebSocket): void {
   socket.once('close', () => clearInterval(timer));
 }
 
-export async function registerLiveUpdates(app: FastifyInstance, services: Services) {
-  const hub = new LiveHub(services, (error) => app.log.error(error));
-  const unsubscribe = services.changes.subscribe((changes) => hub.receive(changes));
-  app.addHook('onClose', () => {
-    unsubscribe();
-    hub.stop();
-  });
+export async function registerLiveUpdates(
+  app: FastifyInstance,
+  services: Services,
+  rateLimitsOf: RateLimits,
+) {
+  const hub = new LiveHub(services, (error) => logFailure(app.log, error));
+  app.addHook('onClose', () => hub.stop());
 
   async function admit(socket: WebSocket, message: Buffer): Promise<void> {
-    const { token } = greeting.parse(JSON.parse(message.toString()));
+    const token = tokenIn(message);
+    if (token === undefined) return socket.close(POLICY_VIOLATION);
     const { userId, tokenHash } = await findSession(services, token);
     if (socket.readyState !== socket.OPEN) return;
+    if (hub.socketsOf(userId) >= limits.socketsPerPerson) return socket.close(TRY_AGAIN_LATER);
     hub.add({ socket, userId, tokenHash });
     keepAlive(socket);
   }
 
   await app.register(websocket, { options: { maxPayload: 1024 } });
-  app.get('/live', { websocket: true, schema: { hide: true } }, (socket) => {
+  const route = { schema: { hide: true }, onRequest: rateLimitsOf('GET /live') };
+  app.get('/live', { ...route, websocket: true }, (socket) => {
+    if (app.websocketServer.clients.size > limits.socketsPerServer)
+      return socket.close(TRY_AGAIN_LATER);
     const deadline = setTimeout(() => socket.close(POLICY_VIOLATION), GREETING_WITHIN_MS);
     socket.once('close', () => clearTimeout(deadline));
     // The token comes as a message, since a URL would put it in logs.

@@ -11,6 +11,7 @@ import { transact } from '../core/transaction.ts';
 import { Download, type Handlers, type StreamingHandler } from './handlers.ts';
 import { onceForKey } from './idempotency.ts';
 import { planScopeOf } from './plan-scope.ts';
+import type { RateLimits } from './rate-limits.ts';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -106,6 +107,7 @@ export function registerRoutes(
   app: FastifyInstance,
   services: Services,
   handlers: Required<Handlers>,
+  rateLimitsOf: RateLimits,
 ): void {
   app.decorateRequest('session');
   for (const [key, route] of Object.entries(routes) as [RouteKey, Route][]) {
@@ -127,7 +129,7 @@ export function registerRoutes(
         ...(route.body && { body: route.body }),
         response: { 200: route.response, default: problem },
       },
-      onRequest: authenticator(services, route),
+      onRequest: [authenticator(services, route), ...rateLimitsOf(key)],
       preValidation(request, reply, done) {
         reply.header('cache-control', 'no-store');
         if (route.body) request.body ??= {};
