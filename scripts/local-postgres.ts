@@ -33,14 +33,16 @@ export async function startPostgres({ durable = false } = {}) {
   const stop = () => exec('pg_ctl', '-w', '-m', 'fast', 'stop');
   await exec('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync');
   await start();
+  async function remove(): Promise<void> {
+    await stop();
+    await rm(folder, { recursive: true, force: true });
+  }
   return {
     /** Append `/` and a database's name. */
     url: `postgres://postgres@127.0.0.1:${port}`,
     start,
     stop,
-    async remove() {
-      await stop();
-      await rm(folder, { recursive: true, force: true });
-    },
+    remove,
+    [Symbol.asyncDispose]: remove,
   };
 }
