@@ -212,6 +212,9 @@ export interface Tables {
   planIndicators: PlanIndicatorRow;
   reports: ReportRow;
   planEvents: PlanEventRow & { seq: Generated<number> };
+  /** This and the next say which approved plans have changed; see `plans/revisions.ts`. */
+  teamRevisions: { teamId: string; revision: number };
+  planRevisions: { planId: string; teamId: string; revision: number };
   scores: ScoreRow;
   handovers: HandoverRow;
   todos: TodoRow;

@@ -2,12 +2,14 @@ import type { OrgContext } from '../core/context.ts';
 import type { PlanRow } from '../db/tables.ts';
 import { lapseHandovers } from '../handovers/handover-store.ts';
 import { recordHistory, type Happening } from './history.ts';
+import { markRevised } from './revisions.ts';
 import { routePlans } from './routing.ts';
 
 /** Writes to a plan's row, and returns the plan as it then is. */
 export async function updatePlanRow(ctx: OrgContext, plan: PlanRow, change: Partial<PlanRow>) {
   const stamped = { updatedAt: ctx.now, ...change };
   await ctx.db.updateTable('plans').set(stamped).where('id', '=', plan.id).execute();
+  await markRevised(ctx, [plan]);
   return { ...plan, ...stamped };
 }
 

@@ -5,6 +5,7 @@ import { announceTo, type OrgContext } from '../core/context.ts';
 import { inBatches } from '../db/batches.ts';
 import { flag, fromJson } from '../db/tables.ts';
 import { OPEN } from '../todos/todo-store.ts';
+import { markRevised } from './revisions.ts';
 
 /** Every plan of the organisation, or a few hundred at most by id. */
 type Scope = 'all' | readonly string[];
@@ -45,6 +46,7 @@ async function loadRouted({ db, org }: OrgContext, scope: Scope) {
   }));
 }
 
+/** Returns whether the list changed. */
 async function storeAudience({ db }: OrgContext, planId: string, from: string[], to: Audience) {
   const wanted = to === 'all' ? [] : to;
   const leaving = from.filter((id) => !wanted.includes(id));
@@ -62,6 +64,7 @@ async function storeAudience({ db }: OrgContext, planId: string, from: string[],
       .values(ids.map((principalId) => ({ planId, principalId })))
       .execute(),
   );
+  return leaving.length + joining.length > 0;
 }
 
 /**
@@ -70,7 +73,9 @@ async function storeAudience({ db }: OrgContext, planId: string, from: string[],
  */
 export async function routePlans(ctx: OrgContext, scope: Scope): Promise<void> {
   const { db, org } = ctx;
+  const revised = [];
   for (const { plan, todos, listed } of await loadRouted(ctx, scope)) {
+    let hasMovedTodo = false;
     const reviewerIds: string[] = [];
     for (const todo of todos) {
       const assigneeId = approverOf(org, plan, todo.reporterId ?? undefined);
@@ -78,12 +83,14 @@ export async function routePlans(ctx: OrgContext, scope: Scope): Promise<void> {
       if (assigneeId === todo.assigneeId) continue;
       await db.updateTable('todos').set({ assigneeId }).where('id', '=', todo.id).execute();
       announceTo(ctx, [todo.assigneeId, assigneeId]);
+      hasMovedTodo = true;
     }
 
     const visibleDeptIds = fromJson(plan.visibleDeptIds);
     const visibleUserIds = fromJson(plan.visibleUserIds);
     const audience = audienceOf(org, { ...plan, visibleDeptIds, visibleUserIds }, reviewerIds);
-    await storeAudience(ctx, plan.id, listed, audience);
+    const hasNewAudience = await storeAudience(ctx, plan.id, listed, audience);
+    if (scope !== 'all' || hasMovedTodo || hasNewAudience) revised.push(plan);
 
     const approverId = approverOf(org, plan);
     const scorerId = scorerOf(org, plan);
@@ -106,4 +113,5 @@ export async function routePlans(ctx: OrgContext, scope: Scope): Promise<void> {
       ctx.changes.push({ orgId: org.id, ids: [plan.id], audience: told, personal });
     }
   }
+  await markRevised(ctx, revised);
 }

@@ -12,6 +12,7 @@ import { literal } from '../db/expressions.ts';
 import type { ScoreRow } from '../db/tables.ts';
 import { postToFeed } from '../feed/feed-store.ts';
 import { LISTED_COLUMNS, toPlan } from '../plans/plan-list.ts';
+import { markRevised } from '../plans/revisions.ts';
 import { announcePlan, loadVisiblePlan } from '../plans/visibility.ts';
 import type { TodoDecider } from '../todos/decider.ts';
 import { openTodos } from '../todos/todo-store.ts';
@@ -73,6 +74,7 @@ export async function giveScore(ctx: Context, planId: string, input: ScoreInput)
     await openTodos(ctx, 'scoreReply', score.id, [score.memberId], planId);
     await postToFeed(ctx, { verb: 'scorePublished', planId, actorId: ctx.viewer.id });
     await announcePlan(ctx, plan);
+    await markRevised(ctx, [plan]);
     await expectDeadline(ctx, score.finalAt);
   }
   return toScore(ctx, score);

@@ -1,0 +1,67 @@
+import { Readable } from 'node:stream';
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+import type { TableQuery } from '@pacemark/domain/contract/insights-fields';
+import { invalid } from '@pacemark/domain/refusal';
+import { stringify } from 'csv-stringify/sync';
+import { Download } from '../http/handlers.ts';
+
+const ROWS_PER_CHUNK = 500;
+
+type Cell = string | number | boolean | null | undefined;
+/** A spreadsheet's headings, each with how to read its cell. */
+export type Columns<Row> = Record<string, (row: Row) => Cell>;
+
+/** Sorted entries, of which only those that are sent are made into rows. */
+export interface Table<Entry, Row> {
+  /** The start of the file's name. */
+  name: string;
+  entries: readonly Entry[];
+  toRow: (entry: Entry) => Row;
+  columns: Columns<Row>;
+}
+
+const toLines = (records: Cell[][], bom = false) =>
+  stringify(records, {
+    bom,
+    escape_formulas: true,
+    record_delimiter: 'windows',
+    // With Windows line ends, a lone line feed in a cell would otherwise go unquoted.
+    quoted_match: /[\r\n;]/,
+    cast: { boolean: String },
+  });
+
+async function* linesOf<Entry, Row>({ entries, toRow, columns }: Table<Entry, Row>) {
+  yield toLines([Object.keys(columns)], true);
+  const cells = Object.values(columns);
+  for (let start = 0; start < entries.length; start += ROWS_PER_CHUNK) {
+    const rows = entries.slice(start, start + ROWS_PER_CHUNK).map((entry) => toRow(entry));
+    yield toLines(rows.map((row) => cells.map((cellOf) => cellOf(row))));
+    await letOthersRun();
+  }
+}
+
+export function toCsv<Entry, Row>(table: Table<Entry, Row>): Download {
+  const fileName = `${table.name.replace(/[^\p{L}\p{M}\p{N}]+/gu, '-')}.csv`;
+  const content = Readable.from(linesOf(table), { objectMode: false });
+  return new Download(fileName, 'text/csv; charset=utf-8', content);
+}
+
+/** One page, with the `totals` that go above it, or all rows as CSV. A cursor counts rows. */
+export function answerWith<Entry, Row, Totals extends object = object>(
+  table: Table<Entry, Row>,
+  { format, cursor = '0', limit }: TableQuery,
+  totals = {} as Totals,
+) {
+  if (format === 'csv') return toCsv(table);
+  if (!/^\d{1,9}$/.test(cursor)) {
+    throw invalid('cursor', 'This cursor is not one that the server gave.');
+  }
+  const { entries, toRow } = table;
+  const end = Number(cursor) + limit;
+  return {
+    items: entries.slice(Number(cursor), end).map((entry) => toRow(entry)),
+    nextCursor: end < entries.length ? String(end) : null,
+    total: entries.length,
+    ...totals,
+  };
+}

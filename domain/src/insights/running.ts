@@ -1,0 +1,101 @@
+import { divideRounded } from '../decimal.ts';
+import { expectedOf, forecastOf, isSilent, paceOf, type Elapsed, type Pace } from '../pace.ts';
+import { FULL_PROGRESS, progressOf } from '../progress.ts';
+import { compareIds, type CountedPlan } from './counted-plan.ts';
+import { points } from './statistics.ts';
+
+/** A running plan as it stands on one day. */
+export interface RunningPlan extends Elapsed {
+  plan: CountedPlan;
+  expected: number;
+  gap: number;
+  pace: Pace;
+  quietDays: number;
+  silent: boolean;
+}
+
+export const elapsedOn = ({ startDay, days }: CountedPlan, day: number): Elapsed => ({
+  days,
+  elapsed: Math.min(Math.max(day - startDay, 0), days),
+});
+
+export function asRunning(plan: CountedPlan, today: number): RunningPlan | null {
+  if (plan.status !== 'active' || plan.startDay > today) return null;
+  const { days, elapsed } = elapsedOn(plan, today);
+  const expected = expectedOf({ days, elapsed });
+  const quietDays = today - plan.quietSinceDay;
+  return {
+    plan,
+    days,
+    elapsed,
+    expected,
+    gap: plan.progress - expected,
+    pace: paceOf(plan.progress, expected),
+    quietDays,
+    silent: isSilent(plan.progress, quietDays),
+  };
+}
+
+export function runningAmong(plans: readonly CountedPlan[], today: number): RunningPlan[] {
+  const found: RunningPlan[] = [];
+  for (const plan of plans) {
+    const running = asRunning(plan, today);
+    if (running) found.push(running);
+  }
+  return found;
+}
+
+export const forecastFor = (running: RunningPlan) => forecastOf(running.plan.indicators, running);
+
+export const isLagging = (pace: Pace) => pace === 'behind' || pace === 'atRisk';
+export const needsAttention = ({ pace, silent }: RunningPlan) => silent || isLagging(pace);
+
+interface WithGap {
+  plan: CountedPlan;
+  gap: number;
+}
+export const worstGapFirst = (first: WithGap, second: WithGap) =>
+  first.gap - second.gap || compareIds(first.plan, second.plan);
+
+/** The unmet indicator with the least progress; of equals, the heaviest. */
+export function weakestOf({ indicators }: CountedPlan) {
+  return indicators
+    .map((indicator) => ({ indicator, progress: progressOf([indicator]) }))
+    .filter(({ progress }) => progress < FULL_PROGRESS)
+    .sort((a, b) => a.progress - b.progress || b.indicator.weight - a.indicator.weight)[0];
+}
+
+/** Sums over plans, which add up across teams where averages would not. */
+export class Tally {
+  plans = 0;
+  progress = 0;
+  expected = 0;
+
+  addTally({ plans, progress, expected }: Pick<Tally, 'plans' | 'progress' | 'expected'>): void {
+    this.plans += plans;
+    this.progress += progress;
+    this.expected += expected;
+  }
+
+  /** The gap is taken between the rounded averages, so that what is shown adds up. */
+  standing() {
+    const { plans: running } = this;
+    if (running === 0) return { running, average: null, expected: null, gap: null, pace: null };
+    const average = divideRounded(this.progress, running);
+    const expected = divideRounded(this.expected, running);
+    return {
+      running,
+      average: points(average),
+      expected: points(expected),
+      gap: points(average - expected),
+      pace: paceOf(average, expected),
+    };
+  }
+}
+
+export function tallyOf(plans: readonly RunningPlan[]): Tally {
+  const tally = new Tally();
+  for (const { plan, expected } of plans)
+    tally.addTally({ plans: 1, progress: plan.progress, expected });
+  return tally;
+}
