@@ -7,7 +7,7 @@ import type { Change } from '../core/changes.ts';
 import type { Services } from '../core/services.ts';
 
 /** Onlookers are told at most this often, however busy the organisation is. */
-const BROADCAST_EVERY_MS = 125;
+const BROADCAST_EVERY_MS = 100;
 const MOST_IDS = 50;
 const SERVICE_RESTART = 1012;
 

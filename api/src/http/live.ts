@@ -56,7 +56,11 @@ export async function registerLiveUpdates(
     keepAlive(socket);
   }
 
-  await app.register(websocket, { options: { maxPayload: 1024 } });
+  await app.register(websocket, {
+    options: { maxPayload: 1024 },
+    // A socket's errors are its client's doing, and `ws` has already begun to close it.
+    errorHandler: (_error, socket) => socket.close(),
+  });
   const route = { schema: { hide: true }, onRequest: rateLimitsOf('GET /live') };
   app.get('/live', { ...route, websocket: true }, (socket) => {
     if (app.websocketServer.clients.size > limits.socketsPerServer)

@@ -1,0 +1,62 @@
+import { LIVE_SIGNED_OUT } from '@pacemark/domain/contract/live';
+import { limits } from '@pacemark/domain/limits';
+import { expect, test } from 'vitest';
+import { foundOrganisation, planInput, startCompany } from '../support/company.ts';
+import { startServer } from '../support/server.ts';
+import { listen, openSocket, untilTold, watch } from './support.ts';
+
+test('only those who may see a plan are told of it', async () => {
+  const company = await startCompany();
+  const { app, north, ivo, mara, lead, outsider, owner, activePlan, progress } = company;
+  const { owner: stranger } = await foundOrganisation(company, 'Globex');
+  const origin = await listen(app);
+  const watching = [ivo, mara, outsider, owner, stranger].map((person) => watch(origin, person));
+  const [ivos, maras, outsiders, owners, strangers] = await Promise.all(watching);
+
+  const draft = await lead.post('/plans', planInput(ivo.id));
+  const partial = await activePlan(undefined, {
+    visibility: 'partial',
+    visibleDeptIds: [north.id],
+  });
+  await progress(partial, 5);
+  // Messages keep their order, so once these arrive nothing earlier is still on its way.
+  const open = await activePlan();
+  const foreign = await stranger.post('/plans', planInput(stranger.id));
+  for (const live of [ivos, maras, outsiders, owners]) await untilTold(live, open.id);
+  await untilTold(strangers, foreign.id);
+
+  const told = (live) => new Set(live.toldIds());
+  expect(told(ivos)).toEqual(new Set([draft.id, partial.id, open.id]));
+  expect(told(maras)).toEqual(new Set([partial.id, open.id]));
+  expect(told(outsiders)).toEqual(new Set([open.id]));
+  expect(told(owners)).toEqual(new Set([open.id]));
+  expect(told(strangers)).toEqual(new Set([foreign.id]));
+  const personal = { type: 'changed', ids: [], personal: true };
+  expect(ivos.messages).toContainEqual(personal);
+  expect(maras.messages).not.toContainEqual(personal);
+});
+
+test('signing out closes that token’s socket, and deactivation all of a person’s', async () => {
+  const { app, signIn, ivo, owner, activePlan } = await startCompany();
+  const origin = await listen(app);
+  const phone = await watch(origin, ivo);
+  const laptop = await watch(origin, await signIn(ivo.email));
+  await ivo.post('/auth/sign-out');
+  expect(await phone.closed).toBe(LIVE_SIGNED_OUT);
+  await untilTold(laptop, (await activePlan()).id);
+  await owner.patch(`/users/${ivo.id}`, { active: false });
+  expect(await laptop.closed).toBe(LIVE_SIGNED_OUT);
+});
+
+test('a bad greeting, or one socket too many, is turned away', async () => {
+  const { app, signIn } = await startServer();
+  const origin = await listen(app);
+  expect(await openSocket(origin, '{"token":"wrong"}').closed).toBe(LIVE_SIGNED_OUT);
+  expect(await openSocket(origin, 'hello').closed).toBe(1008);
+  expect(await openSocket(origin, 'x'.repeat(2000)).closed).toBe(1009);
+
+  const ivo = await signIn('ivo@acme.example');
+  await Promise.all(Array.from({ length: limits.socketsPerPerson }, () => watch(origin, ivo)));
+  expect(await openSocket(origin, JSON.stringify({ token: ivo.token })).closed).toBe(1013);
+  await watch(origin, await signIn('mara@acme.example'));
+});
