@@ -2,6 +2,7 @@ import { isoInstant } from '@pacemark/domain/calendar';
 import { wrongState } from '@pacemark/domain/refusal';
 import { actorOf } from '../core/context.ts';
 import type { TodoDecider } from '../todos/decider.ts';
+import { announceMeeting, audienceOf, loadVisibleMeeting } from './meeting-store.ts';
 
 export const minutesDecider: TodoDecider<'minutes'> = {
   async describe(ctx, refIds) {
@@ -24,6 +25,7 @@ export const minutesDecider: TodoDecider<'minutes'> = {
       .where('meetingId', '=', refId)
       .where('userId', '=', ctx.viewer.id)
       .execute();
+    announceMeeting(ctx, refId, audienceOf(await loadVisibleMeeting(ctx, refId)));
     return {};
   },
 

@@ -1,3 +1,4 @@
 import type { Handlers } from '../http/handlers.ts';
+import { describeReminders } from './reminders.ts';
 
-export const reminderHandlers = {} satisfies Handlers;
+export const reminderHandlers = { 'GET /reminders': describeReminders } satisfies Handlers;

@@ -4,6 +4,7 @@ import { invalid, wrongState } from '@pacemark/domain/refusal';
 import { endSessions } from '../auth/sessions.ts';
 import { announceTo, requireOwner, type Context } from '../core/context.ts';
 import { flag, toJson } from '../db/tables.ts';
+import { followAttendeeAccess } from '../meetings/meetings.ts';
 import { applyDirectoryChange, setRoles } from './directory-change.ts';
 
 export async function updateUser(
@@ -30,6 +31,7 @@ export async function updateUser(
     .where('id', '=', id)
     .execute();
   if (active === false) await endSessions(ctx, 'userId', id);
+  if (active === !person.active) await followAttendeeAccess(ctx, id, active);
   announceTo(ctx, [id]);
   await applyDirectoryChange(ctx);
 }
