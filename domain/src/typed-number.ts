@@ -2,14 +2,16 @@ export type DecimalMark = '.' | ',';
 export type TypedNumber = { value: number } | { error: string };
 
 const PLAIN = /^(\d*)(?:[.,](\d*))?$/;
-const GROUPED = /^([1-9]\d{0,2}([.,' ])(?:\d{2,3}\2)*\d{3})(?:(?!\2)[.,](\d+))?$/;
+/** Groups of three; with commas also the Indian groups of two, as in 12,34,567. */
+const GROUPED = /^([1-9]\d{0,2}([.,' ])(?:\d{3}\2|\d{2}(?=,)\2)*\d{3})(?:(?!\2)[.,](\d+))?$/;
 /** A double holds 15 digits exactly. */
 const EXACT_DIGITS = 15;
 
 /** Latin digits and plain marks for what other keypads and pasted text produce. */
 function normalise(text: string): string {
+  // Only spaces and full-width forms are folded: folding everything would read 10² as 102.
   return text
-    .normalize('NFKC')
+    .replace(/[\s\uff01-\uff5e]/g, (character) => character.normalize('NFKC'))
     .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))
     .replace(/\u2019/g, "'")
     .trim();
