@@ -13,11 +13,23 @@ export async function postToFeed(
     .execute();
 }
 
-/** Removes the events about something that has been undone. */
-export async function removeFromFeed({ db }: OrgContext, planId: string, subjectId: string) {
-  await db
+/**
+ * Removes the events about something that has been undone, with the likes that they were given.
+ * With a `likerId`, only that person's like of it is undone.
+ */
+export async function removeFromFeed(
+  ctx: OrgContext,
+  planId: string,
+  subjectId: string,
+  likerId?: string,
+): Promise<void> {
+  let events = ctx.db
     .deleteFrom('feedEvents')
     .where('planId', '=', planId)
-    .where('subjectId', '=', subjectId)
-    .execute();
+    .where('subjectId', '=', subjectId);
+  if (likerId) events = events.where('actorId', '=', likerId).where('verb', '=', 'liked');
+  for (const { id, verb } of await events.returning(['id', 'verb']).execute()) {
+    await ctx.db.deleteFrom('likes').where('targetId', '=', id).execute();
+    if (verb !== 'liked') await removeFromFeed(ctx, planId, id);
+  }
 }

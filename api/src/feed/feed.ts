@@ -6,21 +6,7 @@ import { actorOf, nameOf, type Context } from '../core/context.ts';
 import { mapPage, pageFrom } from '../core/paging.ts';
 import { sharingOf } from '../plans/editing.ts';
 import { visibleToViewer } from '../plans/visibility.ts';
-
-/** For each target, the people who like it. */
-export async function loadLikes({ db }: Context, targetIds: string[]) {
-  const likes = new Map<string, Record<string, true>>();
-  if (targetIds.length === 0) return likes;
-  const rows = await db
-    .selectFrom('likes')
-    .select(['targetId', 'userId'])
-    .where('targetId', 'in', targetIds)
-    .execute();
-  for (const [targetId, ofTarget] of Map.groupBy(rows, (row) => row.targetId)) {
-    likes.set(targetId, Object.fromEntries(ofTarget.map(({ userId }) => [userId, true])));
-  }
-  return likes;
-}
+import { likeTargetOf, loadLikes } from './likes.ts';
 
 export async function listFeed(
   ctx: Context,
@@ -32,7 +18,9 @@ export async function listFeed(
     .leftJoin('reports', 'reports.id', 'event.subjectId')
     .leftJoin('planIndicators as indicator', 'indicator.id', 'reports.planIndicatorId')
     .leftJoin('comments', 'comments.id', 'event.subjectId')
-    .select(['event.id', 'actorId', 'verb', 'event.planId', 'event.createdAt'])
+    .leftJoin('feedEvents as liked', 'liked.id', 'event.subjectId')
+    .select(['event.id', 'event.actorId', 'event.verb', 'event.planId', 'event.createdAt'])
+    .select(['event.subjectId', 'liked.verb as likedVerb'])
     .select(['title', 'ownerId', 'visibility', 'visibleDeptIds', 'visibleUserIds', 'commentCount'])
     .select(['reporterId', 'amount', 'indicator.name', 'unit', 'comments.text'])
     .where('event.orgId', '=', ctx.org.id)
@@ -43,8 +31,7 @@ export async function listFeed(
     .limit(limit + 1)
     .execute();
   const page = pageFrom(rows, limit);
-  const eventIds = page.items.map((row) => row.id);
-  const likes = await loadLikes(ctx, eventIds);
+  const likesOf = await loadLikes(ctx, page.items.map(likeTargetOf));
 
   return mapPage(page, (row) => {
     const { visibility, visibleDeptIds: deptIds, visibleUserIds: userIds } = sharingOf(ctx, row);
@@ -55,7 +42,7 @@ export async function listFeed(
       verb: row.verb,
       refId: row.planId,
       audience: visibility === 'all' ? 'all' : { deptIds, userIds },
-      likes: likes.get(row.id) ?? {},
+      likes: likesOf(likeTargetOf(row)),
       commentCount: row.commentCount,
       createdAt: isoInstant(row.createdAt),
       actor: actorOf(ctx, row.actorId),
@@ -71,6 +58,7 @@ export async function listFeed(
               amount: amountScale.fromScaled(row.amount ?? 0),
             },
       comment: row.text,
+      liked: row.verb === 'liked' ? (row.likedVerb ?? 'commented') : null,
     };
   });
 }

@@ -3,6 +3,7 @@ import { amountScale, pointScale } from '@pacemark/domain/decimal';
 import { progressWith } from '@pacemark/domain/progress';
 import { notAllowed, unknown, wrongState } from '@pacemark/domain/refusal';
 import { approverOf } from '@pacemark/domain/routing';
+import { attachmentsOf } from '../attachments/attachment-store.ts';
 import { actorOf, type Context } from '../core/context.ts';
 import type { PlanRow, ReportRow } from '../db/tables.ts';
 import { postToFeed, removeFromFeed } from '../feed/feed-store.ts';
@@ -48,6 +49,7 @@ export const reportDecider: TodoDecider<'reportApproval'> = {
       .execute();
     const planIds = reports.map((report) => report.planId);
     const indicatorsByPlan = Map.groupBy(await loadIndicators(ctx, planIds), (row) => row.planId);
+    const attached = await attachmentsOf(ctx, reports);
     return reports.flatMap((report) => {
       const indicators = indicatorsByPlan.get(report.planId) ?? [];
       const reported = indicators.find(({ id }) => id === report.planIndicatorId);
@@ -64,6 +66,7 @@ export const reportDecider: TodoDecider<'reportApproval'> = {
         completed: amountScale.fromScaled(reported.completed),
         amount: amountScale.fromScaled(report.amount),
         note: report.note,
+        attachments: attached(report),
         progress: pointScale.fromScaled(report.progress),
         ifApproved: pointScale.fromScaled(ifApproved),
         ...pacingOf(ctx, report),

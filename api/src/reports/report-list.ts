@@ -2,6 +2,7 @@ import { isoInstant } from '@pacemark/domain/calendar';
 import type { PageQuery } from '@pacemark/domain/contract/fields';
 import type { Report } from '@pacemark/domain/contract/reports';
 import { amountScale } from '@pacemark/domain/decimal';
+import { attachmentsOf } from '../attachments/attachment-store.ts';
 import { nameOf, type Context } from '../core/context.ts';
 import { pageFrom } from '../core/paging.ts';
 import type { PlanRow, ReportRow } from '../db/tables.ts';
@@ -11,6 +12,7 @@ import { decidesReport } from './report-decider.ts';
 
 export async function describeReports(ctx: Context, plan: PlanRow, rows: ReportRow[]) {
   const standsForGood = await isScoreSent(ctx, plan);
+  const attached = await attachmentsOf(ctx, rows);
   return rows.map((row): Report => ({
     id: row.id,
     planIndicatorId: row.planIndicatorId,
@@ -18,7 +20,8 @@ export async function describeReports(ctx: Context, plan: PlanRow, rows: ReportR
     reporterId: row.reporterId,
     amount: amountScale.fromScaled(row.amount),
     note: row.note,
-    attachmentIds: [],
+    attachmentIds: attached(row).map(({ id }) => id),
+    attachments: attached(row),
     status: row.status,
     reviewerId: row.reviewerId,
     reason: row.reason,

@@ -4,6 +4,7 @@ import { amountScale } from '@pacemark/domain/decimal';
 import { limits } from '@pacemark/domain/limits';
 import { requirePlanAction } from '@pacemark/domain/plan-rules';
 import { invalid, wrongState } from '@pacemark/domain/refusal';
+import { attach } from '../attachments/attachment-store.ts';
 import type { Context } from '../core/context.ts';
 import { newId } from '../core/ids.ts';
 import type { PlanRow, ReportRow } from '../db/tables.ts';
@@ -58,6 +59,9 @@ export async function createReport(
   };
   await checkRoom(ctx, report);
   await ctx.db.insertInto('reports').values(report).execute();
+  for (const id of input.attachmentIds ?? []) {
+    await attach(ctx, id, { ownerRef: report.id, planId }, 'attachmentIds');
+  }
   await recalculatePlan(ctx, plan, { quietSince: laterDate(plan.quietSince ?? '', ctx.today) });
   // The reporter owns the plan, so the report goes wherever the plan's decisions go.
   await openTodos(ctx, 'reportApproval', report.id, [plan.approverId], planId);

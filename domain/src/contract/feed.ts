@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { actor, id, instant, pageOf, pageQuery } from './fields.ts';
+import { actor, byId, id, instant, pageOf, pageQuery } from './fields.ts';
 import type { RouteTable } from './route.ts';
 
 export const FEED_VERBS = [
@@ -11,6 +11,17 @@ export const FEED_VERBS = [
 ] as const;
 export type FeedVerb = (typeof FEED_VERBS)[number];
 
+/** The people who like something, by id. */
+export const likes = z.record(z.string(), z.literal(true));
+export type Likes = z.infer<typeof likes>;
+
+export const likeRoute = (what: string) => ({
+  summary: `Like ${what}, or undo that`,
+  params: byId,
+  body: z.object({ liked: z.boolean().default(true) }),
+  response: z.object({ likes }),
+});
+
 export const feedEvent = z.object({
   id,
   orgId: id,
@@ -19,7 +30,7 @@ export const feedEvent = z.object({
   /** The plan that it is about. */
   refId: id,
   audience: z.union([z.literal('all'), z.object({ deptIds: z.array(id), userIds: z.array(id) })]),
-  likes: z.record(z.string(), z.literal(true)),
+  likes,
   commentCount: z.number(),
   createdAt: instant,
   actor,
@@ -34,8 +45,10 @@ export const feedEvent = z.object({
       amount: z.number(),
     })
     .nullable(),
-  /** For `commented`. */
+  /** For `commented`, and for a `liked` comment. */
   comment: z.string().nullable(),
+  /** For `liked`: the kind of event that was liked. */
+  liked: z.enum(FEED_VERBS).nullable(),
 });
 export type FeedEvent = z.infer<typeof feedEvent>;
 
@@ -45,4 +58,5 @@ export const feedRoutes = {
     query: pageQuery,
     response: pageOf(feedEvent),
   },
+  'POST /feed/:id/like': likeRoute('an event'),
 } satisfies RouteTable;

@@ -1,12 +1,24 @@
 import * as z from 'zod';
 import { limits } from '../limits.ts';
-import { amount, byId, id, instant, optionalText, pageOf, pageQuery, reason } from './fields.ts';
+import { attachment } from './attachments.ts';
+import {
+  amount,
+  byId,
+  id,
+  idList,
+  instant,
+  optionalText,
+  pageOf,
+  pageQuery,
+  reason,
+} from './fields.ts';
 import type { RouteTable } from './route.ts';
 
 export const reportInput = z.object({
   planIndicatorId: id,
   amount,
   note: optionalText(limits.note).optional(),
+  attachmentIds: idList(limits.attachmentsPerRecord).optional(),
 });
 export type ReportInput = z.infer<typeof reportInput>;
 
@@ -22,6 +34,7 @@ export const report = z.object({
   reviewerId: id.nullable(),
   reason: z.string().nullable(),
   createdAt: instant,
+  attachments: z.array(attachment),
   reporterName: z.string(),
   reviewerName: z.string().nullable(),
   selfApproved: z.boolean(),

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { PACES } from '../pace.ts';
+import { attachment } from './attachments.ts';
 import { actor, byId, date, id, instant, pageOf, pageQuery, reason } from './fields.ts';
 import type { RouteTable } from './route.ts';
 
@@ -39,6 +40,7 @@ export const todo = z.discriminatedUnion('kind', [
     completed: z.number(),
     amount: z.number(),
     note: z.string(),
+    attachments: z.array(attachment),
     progress: z.number(),
     /** The plan's progress if this report alone is approved. */
     ifApproved: z.number(),
