@@ -1,0 +1,95 @@
+import type { Page } from '@pacemark/domain/contract/fields';
+import type { RequestOf, ResponseOf, RouteKey } from '@pacemark/domain/contract/index';
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { call, type ApiError } from './client';
+import { useIsInFront } from './screen-focus';
+
+type ReadKey = Extract<RouteKey, `GET ${string}`>;
+export type PagedKey = {
+  [Key in ReadKey]: ResponseOf<Key> extends Page<unknown> ? Key : never;
+}[ReadKey];
+export type ItemOf<Key extends PagedKey> = ResponseOf<Key> extends Page<infer Item> ? Item : never;
+
+interface ReadOptions {
+  enabled?: boolean;
+  /** Shows the last request's answer until the new one arrives, as when a search is typed. */
+  keepPrevious?: boolean;
+}
+
+/** A read as a screen needs it. With neither `data` nor `error` it is still loading. */
+export interface Read<Data> {
+  data: Data | undefined;
+  error: ApiError | null;
+  /** No data yet, and none is coming until the connection is back. */
+  isWaitingForNetwork: boolean;
+  /** When `data` was read, in milliseconds since 1970. */
+  readAt: number;
+  refetch: () => Promise<unknown>;
+}
+
+export interface PagedRead<Item> extends Read<Item[]> {
+  hasMore: boolean;
+  isLoadingMore: boolean;
+  loadMore: () => void;
+}
+
+function useShared({ enabled = true, keepPrevious }: ReadOptions) {
+  // A screen that is covered does not read again until it is back in front.
+  const subscribed = useIsInFront();
+  return { enabled, subscribed, placeholderData: keepPrevious ? keepPreviousData : undefined };
+}
+
+/** What the server now refuses is not shown, even if it was read before. */
+const isRefusal = (error: ApiError | null) => error !== null && !error.isPassing;
+
+export function useApi<Key extends ReadKey>(
+  key: Key,
+  request: RequestOf<Key>,
+  options: ReadOptions = {},
+): Read<ResponseOf<Key>> {
+  const { data, error, isPaused, dataUpdatedAt, refetch } = useQuery<ResponseOf<Key>>({
+    queryKey: [key, request],
+    queryFn: () => call(key, request),
+    ...(useShared(options) as object),
+  });
+  return {
+    data: isRefusal(error) ? undefined : data,
+    error,
+    isWaitingForNetwork: isPaused && data === undefined,
+    readAt: dataUpdatedAt,
+    refetch,
+  };
+}
+
+/** A list that is read a page at a time. `firstPage` has any fields beside the items. */
+export function useApiPages<Key extends PagedKey>(
+  key: Key,
+  request: RequestOf<Key>,
+  options: ReadOptions = {},
+): PagedRead<ItemOf<Key>> & { firstPage: ResponseOf<Key> | undefined } {
+  type AnswerPage = ResponseOf<Key> & Page<ItemOf<Key>>;
+  const { query } = request as { query?: object };
+  const pages = useInfiniteQuery({
+    queryKey: [key, request, 'pages'],
+    queryFn: ({ pageParam: cursor }) =>
+      call(key, { ...request, query: { ...query, cursor } }) as Promise<AnswerPage>,
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    ...(useShared(options) as object),
+  });
+  const { error, hasNextPage, isFetchingNextPage, fetchNextPage } = pages;
+  const read = isRefusal(error) ? undefined : pages.data;
+  const data = useMemo(() => read?.pages.flatMap((page): ItemOf<Key>[] => page.items), [read]);
+  return {
+    data,
+    firstPage: read?.pages[0],
+    error,
+    isWaitingForNetwork: pages.isPaused && data === undefined,
+    readAt: pages.dataUpdatedAt,
+    refetch: pages.refetch,
+    hasMore: hasNextPage,
+    isLoadingMore: isFetchingNextPage,
+    loadMore: () => void (hasNextPage && fetchNextPage({ cancelRefetch: false })),
+  };
+}

@@ -1,0 +1,5 @@
+import { Page } from '@/ui/Page';
+
+export function MemberScreen() {
+  return <Page title="Member profile">{null}</Page>;
+}

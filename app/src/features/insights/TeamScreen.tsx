@@ -1,0 +1,5 @@
+import { Page } from '@/ui/Page';
+
+export function TeamScreen() {
+  return <Page title="Team">{null}</Page>;
+}

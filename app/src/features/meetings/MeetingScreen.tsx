@@ -1,0 +1,5 @@
+import { Page } from '@/ui/Page';
+
+export function MeetingScreen() {
+  return <Page title="Meeting">{null}</Page>;
+}

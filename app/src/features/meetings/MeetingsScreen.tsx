@@ -1,0 +1,5 @@
+import { Page } from '@/ui/Page';
+
+export function MeetingsScreen() {
+  return <Page title="Meetings">{null}</Page>;
+}

@@ -1,0 +1,85 @@
+import type { PlanDetail } from '@pacemark/domain/contract/plans';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useWrite } from '@/api/writes';
+import { HandOverPlanButton, PendingHandover } from '@/features/handovers/Handover';
+import { ReportSheet } from '@/features/reports/ReportSheet';
+import { Decision } from '@/features/todos/Decision';
+import { formatPercent } from '@/format/numbers';
+import { Button, ButtonRow, SHARE_ROW } from '@/ui/Button';
+import { confirm } from '@/ui/overlays';
+
+/** The buttons for what the server says this viewer may do with the plan. */
+export function PlanActions({ plan }: { plan: PlanDetail }) {
+  const navigation = useNavigation();
+  const [isReporting, setReporting] = useState(false);
+  const submit = useWrite('POST /plans/:id/submit', { done: 'Submitted for approval.' });
+  const withdraw = useWrite('POST /plans/:id/withdraw', { done: 'The plan is a draft again.' });
+  const close = useWrite('POST /plans/:id/close', { done: 'Plan closed.' });
+  const remove = useWrite('DELETE /plans/:id', { done: 'Plan deleted.' });
+  const request = { params: { id: plan.id } };
+  const may = (action: PlanDetail['actions'][number]) => plan.actions.includes(action);
+
+  async function closeEarly() {
+    const message = `It ends at ${formatPercent(plan.progress)} and takes no more reports. This cannot be undone.`;
+    if (await confirm({ title: 'Close this plan?', message, action: 'Close plan' }))
+      await close.send(request);
+  }
+  async function deletePlan() {
+    const isSure = await confirm({
+      title: 'Delete this plan?',
+      message: 'This cannot be undone.',
+      action: 'Delete plan',
+    });
+    if (isSure && (await remove.send(request))) navigation.goBack();
+  }
+
+  return (
+    <View className="gap-3">
+      {plan.todoId && <Decision todoId={plan.todoId} subject={plan.title} done="Plan approved." />}
+      {may('report') && (
+        <Button primary label="Report progress" onPress={() => setReporting(true)} />
+      )}
+      {may('submit') && (
+        <Button
+          primary
+          label="Submit"
+          busy={submit.isPending}
+          onPress={() => submit.send(request)}
+        />
+      )}
+      {plan.pendingHandover && <PendingHandover handover={plan.pendingHandover} />}
+      <ButtonRow>
+        {may('edit') && (
+          <Button
+            label="Edit"
+            className={SHARE_ROW}
+            onPress={() => navigation.navigate('EditPlan', { id: plan.id })}
+          />
+        )}
+        {may('withdraw') && (
+          <Button
+            label="Withdraw"
+            className={SHARE_ROW}
+            busy={withdraw.isPending}
+            onPress={() => withdraw.send(request)}
+          />
+        )}
+        {may('close') && (
+          <Button label="Close" className={SHARE_ROW} busy={close.isPending} onPress={closeEarly} />
+        )}
+        {may('delete') && (
+          <Button
+            label="Delete"
+            className={SHARE_ROW}
+            busy={remove.isPending}
+            onPress={deletePlan}
+          />
+        )}
+        {may('handOver') && !plan.pendingHandover && <HandOverPlanButton plan={plan} />}
+      </ButtonRow>
+      {isReporting && <ReportSheet plan={plan} onClose={() => setReporting(false)} />}
+    </View>
+  );
+}

@@ -1,0 +1,95 @@
+import { reason as reasonRule } from '@pacemark/domain/contract/fields';
+import type { PlanDetail } from '@pacemark/domain/contract/plans';
+import type { Report } from '@pacemark/domain/contract/reports';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useApiPages } from '@/api/queries';
+import { useWrite } from '@/api/writes';
+import { formatAgo } from '@/format/dates';
+import { dotted, type Mark } from '@/format/labels';
+import { formatAmount } from '@/format/numbers';
+import { Badge } from '@/ui/Badge';
+import { TextButton } from '@/ui/Button';
+import { Row, RowGroup } from '@/ui/Row';
+import { Section } from '@/ui/Section';
+import { Loaded, ShowMore, SkeletonCards } from '@/ui/states';
+import { Text } from '@/ui/Text';
+import { TextSheet } from '@/ui/TextSheet';
+
+const MARKS: Record<Report['status'], Mark> = {
+  pending: { label: 'Pending', accent: 'yellow' },
+  approved: { label: 'Approved', accent: 'green' },
+  rejected: { label: 'Rejected', accent: 'red' },
+};
+
+function TakeBack({ report }: { report: Report }) {
+  const [isOpen, setOpen] = useState(false);
+  const takeBack = useWrite('POST /reports/:id/take-back', { done: 'Approval taken back.' });
+  return (
+    <>
+      <TextButton label="Take back approval" onPress={() => setOpen(true)} />
+      {isOpen && (
+        <TextSheet
+          title="Take back approval"
+          explanation="The report becomes rejected and stops counting. The history keeps both steps."
+          label="Reason"
+          rule={reasonRule}
+          input={{ multiline: true }}
+          action="Take back"
+          onSubmit={(reason) => takeBack.send({ params: { id: report.id }, body: { reason } })}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function ReportRow({ plan, report }: { plan: PlanDetail; report: Report }) {
+  const indicator = plan.indicators.find(({ id }) => id === report.planIndicatorId);
+  const approval = report.selfApproved ? 'self-approved' : `approved by ${report.reviewerName}`;
+  return (
+    <View className="gap-1" testID="report">
+      <Row
+        title={dotted(`+${formatAmount(report.amount, indicator?.unit ?? '')}`, indicator?.name)}
+        detail={dotted(
+          report.reporterName,
+          formatAgo(report.createdAt),
+          report.status === 'approved' && approval,
+        )}
+        trailing={<Badge {...MARKS[report.status]} />}
+      />
+      {report.note ? <Text>“{report.note}”</Text> : null}
+      {report.reason ? (
+        <Text tone="alarm">
+          {report.reviewerName}: {report.reason}
+        </Text>
+      ) : null}
+      {report.canTakeBack && <TakeBack report={report} />}
+    </View>
+  );
+}
+
+export function ReportList({ plan }: { plan: PlanDetail }) {
+  const read = useApiPages('GET /plans/:id/reports', {
+    params: { id: plan.id },
+    query: { limit: 5 },
+  });
+  return (
+    <Section title="Reports">
+      <Loaded read={read} skeleton={<SkeletonCards count={1} />}>
+        {(reports) =>
+          reports.length === 0 ? (
+            <Text tone="quiet">Nothing has been reported yet.</Text>
+          ) : (
+            <RowGroup>
+              {reports.map((report) => (
+                <ReportRow key={report.id} plan={plan} report={report} />
+              ))}
+            </RowGroup>
+          )
+        }
+      </Loaded>
+      <ShowMore read={read} />
+    </Section>
+  );
+}

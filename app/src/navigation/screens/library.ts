@@ -1,0 +1,10 @@
+import { LibraryScreen } from '@/features/library/LibraryScreen';
+import type { ScreenTable } from '../screen-table';
+
+export type LibraryScreens = {
+  Library: undefined;
+};
+
+export const libraryScreens: ScreenTable<LibraryScreens> = {
+  Library: { component: LibraryScreen, path: 'library', title: 'Indicator library' },
+};

@@ -1,0 +1,19 @@
+import {
+  EditPlanScreen,
+  NewPlanScreen,
+  type NewPlanParams,
+} from '@/features/editor/PlanEditorScreen';
+import { PlanScreen } from '@/features/plans/PlanScreen';
+import type { ScreenTable } from '../screen-table';
+
+export type PlanScreens = {
+  NewPlan: NewPlanParams | undefined;
+  Plan: { id: string };
+  EditPlan: { id: string };
+};
+
+export const planScreens: ScreenTable<PlanScreens> = {
+  NewPlan: { component: NewPlanScreen, path: 'plans/new', title: 'New plan', form: true },
+  Plan: { component: PlanScreen, path: 'plans/:id', title: 'Plan' },
+  EditPlan: { component: EditPlanScreen, path: 'plans/:id/edit', title: 'Edit plan', form: true },
+};
