@@ -1,9 +1,10 @@
 import { createHash } from 'node:crypto';
 import { existsSync, globSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { join, sep } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
+import { build } from 'esbuild';
 import { expo, ROOT } from './run.ts';
 
 const OUTPUT = join(ROOT, 'app/dist/web');
@@ -31,6 +32,18 @@ async function precompress(file: string): Promise<void> {
   await writeFile(`${file}.gz`, await promisify(gzip)(content, { level: 9 }));
 }
 
+/** The worker names every file of this build, so a new build is a new worker. */
+async function buildServiceWorker(sources: string): Promise<void> {
+  const files = globSync('**/*.{html,js,css,ttf,png,ico}', { cwd: OUTPUT });
+  const paths = files.map((file) => `/app/${file.replaceAll(sep, '/')}`);
+  await build({
+    entryPoints: [join(ROOT, 'app/src/service-worker.ts')],
+    outdir: OUTPUT,
+    format: 'iife',
+    define: { BUILD: JSON.stringify(sources), FILES: JSON.stringify(paths) },
+  });
+}
+
 /** Builds the web app, unless its sources are as they were at the last build. */
 export async function buildWeb(): Promise<void> {
   const sources = hashSources();
@@ -44,6 +57,7 @@ export async function buildWeb(): Promise<void> {
     console.error(output);
     throw error;
   }
+  await buildServiceWorker(sources);
   await Promise.all(globSync(join(OUTPUT, '**/*.{js,css,ttf}')).map(precompress));
   writeFileSync(STAMP, sources);
 }

@@ -1,32 +1,12 @@
-import type { Problem } from '@pacemark/domain/contract/fields';
 import type { RequestOf, ResponseOf, RouteKey } from '@pacemark/domain/contract/index';
-import type { FieldError } from '@pacemark/domain/refusal';
+import { checkConnection } from './connection';
+import { ApiError, exchange, type AnyRequest, type Sending } from './http';
 import { endSession, sessionStore } from './session';
 
-const TIMEOUT_MS = 15_000;
+export { ApiError };
 
-export class ApiError extends Error {
-  /** 0 when no answer came. */
-  readonly status: number;
-  readonly errors: FieldError[];
-
-  constructor(status: number, message: string, errors: FieldError[] = []) {
-    super(message);
-    this.status = status;
-    this.errors = errors;
-  }
-
-  /** Whether the same request might succeed later. */
-  get isPassing(): boolean {
-    return this.status === 0 || this.status === 429 || this.status >= 500;
-  }
-}
-
-interface AnyRequest {
-  params?: Record<string, string>;
-  query?: Record<string, string | number | boolean | undefined>;
-  body?: unknown;
-}
+/** Lets 20 MB through at 300 kbit/s. */
+const DOWNLOAD_TIMEOUT_MS = 10 * 60_000;
 
 interface CallOptions {
   idempotencyKey?: string;
@@ -34,79 +14,38 @@ interface CallOptions {
   server?: string;
 }
 
-function pathOf(pattern: string, { params = {}, query = {} }: AnyRequest): string {
-  const path = pattern.replace(/:(\w+)/g, (_, name: string) =>
-    encodeURIComponent(params[name] ?? ''),
-  );
-  const pairs = Object.entries(query).flatMap(([name, value]) =>
-    value === undefined || value === '' ? [] : `${name}=${encodeURIComponent(value)}`,
-  );
-  return pairs.length > 0 ? `${path}?${pairs.join('&')}` : path;
+export function currentSending(): Sending {
+  const { server, account } = sessionStore.get();
+  return { server, token: account?.token };
 }
 
-async function refusalFrom(response: Response): Promise<ApiError> {
-  const problem = (await response.json().catch(() => ({}))) as Partial<Problem>;
-  const { detail = `The server answered with error ${response.status}.`, errors = [] } = problem;
-  return new ApiError(response.status, errors[0]?.message ?? detail, errors);
-}
-
-async function exchange<Result>(
-  key: RouteKey,
-  request: AnyRequest,
-  options: CallOptions,
-  read: (response: Response) => Promise<Result>,
+/** Draws the conclusions from a failed request: the token has ended, or the server may be gone. */
+export async function watched<Result>(
+  { token }: Sending,
+  answer: Promise<Result>,
 ): Promise<Result> {
-  const [method, pattern = ''] = key.split(' ');
-  const session = sessionStore.get();
-  const token = options.server ? undefined : session.account?.token;
-  const hasBody = request.body !== undefined;
-  const timeout = new AbortController();
-  const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);
   try {
-    const response = await fetch(`${options.server ?? session.server}${pathOf(pattern, request)}`, {
-      method,
-      signal: timeout.signal,
-      body: hasBody ? JSON.stringify(request.body) : undefined,
-      headers: {
-        ...(token && { authorization: `Bearer ${token}` }),
-        ...(hasBody && { 'content-type': 'application/json' }),
-        ...(options.idempotencyKey && { 'idempotency-key': options.idempotencyKey }),
-      },
-    });
-    if (response.ok) return await read(response);
-    const tokenHasEnded = response.status === 401 && token;
-    if (tokenHasEnded && sessionStore.get().account?.token === token) void endSession();
-    throw await refusalFrom(response);
+    return await answer;
   } catch (error) {
-    if (error instanceof ApiError) throw error;
-    throw new ApiError(
-      0,
-      timeout.signal.aborted
-        ? 'The server took too long to answer. Try again.'
-        : 'The server cannot be reached. Check your connection.',
-    );
-  } finally {
-    clearTimeout(timer);
+    if (!(error instanceof ApiError)) throw error;
+    if (error.status === 401 && token && currentSending().token === token) void endSession();
+    if (error.isPassing) checkConnection();
+    throw error;
   }
 }
 
-export const call = <Key extends RouteKey>(
+export function call<Key extends RouteKey>(
   key: Key,
   request: RequestOf<Key>,
-  options: CallOptions = {},
-) =>
-  exchange(
-    key,
-    request as AnyRequest,
-    options,
-    (response) => response.json() as Promise<ResponseOf<Key>>,
-  );
+  { server, idempotencyKey }: CallOptions = {},
+): Promise<ResponseOf<Key>> {
+  const sending = { ...(server ? { server } : currentSending()), idempotencyKey };
+  return watched(sending, exchange(key, request as AnyRequest, sending));
+}
 
 /** The bytes of a route that answers with a file, such as a CSV export. */
-export const download = <Key extends RouteKey>(key: Key, request: RequestOf<Key>) =>
-  exchange(
-    key,
-    request as AnyRequest,
-    {},
-    async (response) => new Uint8Array(await response.arrayBuffer()),
-  );
+export function download<Key extends RouteKey>(key: Key, request: RequestOf<Key>) {
+  const sending = { ...currentSending(), timeoutMs: DOWNLOAD_TIMEOUT_MS };
+  const read = async (response: Response) => new Uint8Array(await response.arrayBuffer());
+  return watched(sending, exchange(key, request as AnyRequest, sending, read));
+}

@@ -1,8 +1,15 @@
 import type { Page } from '@pacemark/domain/contract/fields';
 import type { RequestOf, ResponseOf, RouteKey } from '@pacemark/domain/contract/index';
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import {
+  infiniteQueryOptions,
+  keepPreviousData,
+  queryOptions,
+  useInfiniteQuery,
+  useQuery,
+} from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { call, type ApiError } from './client';
+import type { AnyRequest } from './http';
 import { useIsInFront } from './screen-focus';
 
 type ReadKey = Extract<RouteKey, `GET ${string}`>;
@@ -34,6 +41,32 @@ export interface PagedRead<Item> extends Read<Item[]> {
   loadMore: () => void;
 }
 
+/** An empty search is no search, so both share one entry in the cache. */
+function canonical(request: object): object {
+  const { query } = request as AnyRequest;
+  if (!query) return request;
+  const given = Object.entries(query).filter(([, value]) => value !== '');
+  return { ...request, query: Object.fromEntries(given) };
+}
+
+export const readQuery = <Key extends ReadKey>(key: Key, request: RequestOf<Key>) =>
+  queryOptions<ResponseOf<Key>>({
+    queryKey: [key, canonical(request)],
+    queryFn: () => call(key, request),
+  });
+
+export function pagesQuery<Key extends PagedKey>(key: Key, request: RequestOf<Key>) {
+  type AnswerPage = ResponseOf<Key> & Page<ItemOf<Key>>;
+  const { query } = request as AnyRequest;
+  return infiniteQueryOptions({
+    queryKey: [key, canonical(request), 'pages'],
+    queryFn: ({ pageParam: cursor }) =>
+      call(key, { ...request, query: { ...query, cursor } }) as Promise<AnswerPage>,
+    initialPageParam: '',
+    getNextPageParam: (page) => page.nextCursor,
+  });
+}
+
 function useShared({ enabled = true, keepPrevious }: ReadOptions) {
   // A screen that is covered does not read again until it is back in front.
   const subscribed = useIsInFront();
@@ -49,8 +82,7 @@ export function useApi<Key extends ReadKey>(
   options: ReadOptions = {},
 ): Read<ResponseOf<Key>> {
   const { data, error, isPaused, dataUpdatedAt, refetch } = useQuery<ResponseOf<Key>>({
-    queryKey: [key, request],
-    queryFn: () => call(key, request),
+    ...readQuery(key, request),
     ...(useShared(options) as object),
   });
   return {
@@ -68,14 +100,8 @@ export function useApiPages<Key extends PagedKey>(
   request: RequestOf<Key>,
   options: ReadOptions = {},
 ): PagedRead<ItemOf<Key>> & { firstPage: ResponseOf<Key> | undefined } {
-  type AnswerPage = ResponseOf<Key> & Page<ItemOf<Key>>;
-  const { query } = request as { query?: object };
   const pages = useInfiniteQuery({
-    queryKey: [key, request, 'pages'],
-    queryFn: ({ pageParam: cursor }) =>
-      call(key, { ...request, query: { ...query, cursor } }) as Promise<AnswerPage>,
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...pagesQuery(key, request),
     ...(useShared(options) as object),
   });
   const { error, hasNextPage, isFetchingNextPage, fetchNextPage } = pages;

@@ -1,5 +1,5 @@
-import { QueryClient } from '@tanstack/react-query';
-import { ApiError } from './client';
+import { QueryCache, QueryClient, type Query } from '@tanstack/react-query';
+import { ApiError } from './http';
 import { sessionStore } from './session';
 
 declare module '@tanstack/react-query' {
@@ -8,12 +8,43 @@ declare module '@tanstack/react-query' {
   }
 }
 
-export const queryClient = new QueryClient({
+type AnyQuery = Pick<Query, 'queryKey'>;
+
+/** A read's key is `[route, request]`, and a list's `[route, request, 'pages']`. */
+export const isRead = ({ queryKey }: AnyQuery) => String(queryKey[0]).startsWith('GET ');
+
+/** The id that a read of one whole record, such as `GET /plans/:id`, asks for. */
+function recordIdOf({ queryKey: [route, request] }: AnyQuery): string | undefined {
+  const isRecord = /^GET \/\w+\/:id$/.test(String(route));
+  return isRecord ? (request as { params: { id: string } }).params.id : undefined;
+}
+
+/** Drops every other read that is about this record or lists it. Those on screen are read again. */
+function forgetRecord(id: string): void {
+  const predicate = (query: Query) =>
+    isRead(query) &&
+    recordIdOf(query) !== id &&
+    JSON.stringify([query.queryKey, query.state.data]).includes(`"${id}"`);
+  queryClient.removeQueries({ predicate, type: 'inactive' });
+  void queryClient.invalidateQueries({ predicate }, { cancelRefetch: false });
+}
+
+export const queryClient: QueryClient = new QueryClient({
+  queryCache: new QueryCache({
+    onError(error, query) {
+      if (error.isPassing || !isRead(query)) return;
+      const wasRefusedBefore = query.state.data === undefined && query.state.errorUpdateCount > 1;
+      query.setState({ data: undefined });
+      const id = recordIdOf(query);
+      if (id && !wasRefusedBefore) forgetRecord(id);
+    },
+  }),
   defaultOptions: {
     queries: {
       // Live updates mark data stale; this only bounds how long a missed one can matter.
       staleTime: 60_000,
-      gcTime: 30 * 60_000,
+      // Reads are kept for offline use. `read-cache.ts` bounds them by size instead.
+      gcTime: Infinity,
       retry: (failures, error) => failures < 1 && error instanceof ApiError && error.isPassing,
     },
     mutations: { networkMode: 'always' },

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { defaultServer } from './default-server';
+import { onStoredByOtherTab } from './other-tabs';
 import { createStore, useStore } from './store';
 
 export interface Session {
@@ -15,7 +16,18 @@ export const useSession = () => useStore(sessionStore);
 
 export async function restoreSession(): Promise<void> {
   const stored = await AsyncStorage.getItem(STORAGE_KEY);
-  if (stored) sessionStore.set(JSON.parse(stored) as Session);
+  if (stored && stored !== JSON.stringify(sessionStore.get())) {
+    sessionStore.set(JSON.parse(stored) as Session);
+  }
+}
+
+/** Signing in or out in one tab does so in all. Returns how to stop. */
+export const followOtherTabs = () => onStoredByOtherTab(STORAGE_KEY, () => void restoreSession());
+
+/** Names the person and server that what the device keeps belongs to. */
+export function deviceOwner(): string | null {
+  const { server, account } = sessionStore.get();
+  return account && `${server} ${account.userId}`;
 }
 
 async function save(session: Session): Promise<void> {

@@ -1,9 +1,9 @@
 import type { RequestOf, ResponseOf, RouteKey } from '@pacemark/domain/contract/index';
 import { useMutation } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
 import { useRef } from 'react';
 import { showToast } from '@/ui/overlays';
 import { call, type ApiError } from './client';
+import { newKey } from './new-key';
 import { refreshAll } from './query-client';
 
 type WriteKey = Exclude<RouteKey, `GET ${string}`>;
@@ -25,7 +25,7 @@ export function useWrite<Key extends WriteKey>(key: Key, { done, onError }: Writ
     mutationFn(request: RequestOf<Key>) {
       const content = JSON.stringify(request);
       if (unconfirmed.current?.content !== content) {
-        unconfirmed.current = { content, idempotencyKey: randomUUID() };
+        unconfirmed.current = { content, idempotencyKey: newKey() };
       }
       return call(key, request, { idempotencyKey: unconfirmed.current.idempotencyKey });
     },

@@ -1,6 +1,7 @@
 import type { Actor } from '@pacemark/domain/contract/fields';
 import { View } from 'react-native';
 import { useColors, type Accent } from '@/theme/colors';
+import { Picture } from './Picture';
 import { Text } from './Text';
 
 const ACCENTS: Accent[] = ['blue', 'green', 'yellow', 'violet', 'sand'];
@@ -30,6 +31,7 @@ export function Avatar({ person, size = 44 }: { person: Actor; size?: number }) 
       >
         {initialsOf(person.displayName)}
       </Text>
+      {person.avatarUrl && <Picture url={person.avatarUrl} />}
     </View>
   );
 }

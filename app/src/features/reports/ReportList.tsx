@@ -3,8 +3,11 @@ import type { PlanDetail } from '@pacemark/domain/contract/plans';
 import type { Report } from '@pacemark/domain/contract/reports';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { planRequests } from '@/api/plan-reads';
 import { useApiPages } from '@/api/queries';
 import { useWrite } from '@/api/writes';
+import { FileList } from '@/features/attachments/FileList';
+import { UnsentRows, useUnsentOf } from '@/features/outbox/UnsentItems';
 import { formatAgo } from '@/format/dates';
 import { dotted, type Mark } from '@/format/labels';
 import { formatAmount } from '@/format/numbers';
@@ -59,6 +62,7 @@ function ReportRow({ plan, report }: { plan: PlanDetail; report: Report }) {
         trailing={<Badge {...MARKS[report.status]} />}
       />
       {report.note ? <Text>“{report.note}”</Text> : null}
+      <FileList files={report.attachments} />
       {report.reason ? (
         <Text tone="alarm">
           {report.reviewerName}: {report.reason}
@@ -70,16 +74,15 @@ function ReportRow({ plan, report }: { plan: PlanDetail; report: Report }) {
 }
 
 export function ReportList({ plan }: { plan: PlanDetail }) {
-  const read = useApiPages('GET /plans/:id/reports', {
-    params: { id: plan.id },
-    query: { limit: 5 },
-  });
+  const read = useApiPages('GET /plans/:id/reports', planRequests(plan.id).reports);
+  const unsent = useUnsentOf(plan.id, 'report');
   return (
     <Section title="Reports">
+      <UnsentRows items={[...unsent].reverse()} />
       <Loaded read={read} skeleton={<SkeletonCards count={1} />}>
         {(reports) =>
           reports.length === 0 ? (
-            <Text tone="quiet">Nothing has been reported yet.</Text>
+            unsent.length === 0 && <Text tone="quiet">Nothing has been reported yet.</Text>
           ) : (
             <RowGroup>
               {reports.map((report) => (

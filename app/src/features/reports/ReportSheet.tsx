@@ -2,17 +2,25 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { amount } from '@pacemark/domain/contract/fields';
 import type { PlanDetail } from '@pacemark/domain/contract/plans';
 import { reportInput } from '@pacemark/domain/contract/reports';
+import { limits } from '@pacemark/domain/limits';
+import { useState } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
-import { useWrite } from '@/api/writes';
+import { View } from 'react-native';
+import type { FileRef } from '@/api/files/file-ref';
+import { send, useSendingProgress } from '@/api/outbox/outbox';
+import { FileChooser } from '@/features/attachments/FileChooser';
+import { UploadProgress } from '@/features/attachments/UploadProgress';
 import { dotted } from '@/format/labels';
 import { formatAmount, formatNumber, fromTyped, typedNumber } from '@/format/numbers';
 import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/Chips';
-import { Field } from '@/ui/Field';
-import { FormText, showFieldErrors } from '@/ui/form';
+import { Field, FieldError } from '@/ui/Field';
+import { FormText } from '@/ui/form';
 import { Sheet } from '@/ui/Sheet';
 
-const reportForm = reportInput.extend({ amount: typedNumber(amount) });
+const reportForm = reportInput
+  .omit({ attachmentIds: true })
+  .extend({ amount: typedNumber(amount) });
 
 export function ReportSheet({ plan, onClose }: { plan: PlanDetail; onClose: () => void }) {
   const form = useForm({
@@ -26,12 +34,15 @@ export function ReportSheet({ plan, onClose }: { plan: PlanDetail; onClose: () =
   }).field;
   const indicator = plan.indicators.find(({ id }) => id === chosenId);
   const understood = fromTyped(useWatch({ control, name: 'amount' }));
-  const report = useWrite('POST /plans/:id/reports', {
-    done: 'Report sent for approval.',
-    onError: (error) => void showFieldErrors(form, error),
-  });
-  const submit = form.handleSubmit(async (body) => {
-    if (await report.send({ params: { id: plan.id }, body })) onClose();
+  const [files, setFiles] = useState<FileRef[]>([]);
+  const [fault, setFault] = useState<string | null>(null);
+  const sending = useSendingProgress();
+  const submit = form.handleSubmit(async (report) => {
+    const about = { planId: plan.id, planTitle: plan.title };
+    const measure = { indicatorName: indicator?.name ?? '', unit: indicator?.unit ?? '' };
+    const failure = await send({ kind: 'report', ...about, ...measure, report }, files);
+    if (failure) setFault(failure);
+    else onClose();
   });
 
   const soFar =
@@ -43,9 +54,20 @@ export function ReportSheet({ plan, onClose }: { plan: PlanDetail; onClose: () =
   return (
     <Sheet
       title="Report progress"
-      dirty={Boolean(formState.dirtyFields.amount ?? formState.dirtyFields.note)}
+      dirty={
+        Boolean(formState.dirtyFields.amount ?? formState.dirtyFields.note) || files.length > 0
+      }
       onClose={onClose}
-      footer={<Button primary label="Send report" busy={formState.isSubmitting} onPress={submit} />}
+      footer={
+        <View className="gap-2">
+          {formState.isSubmitting ? (
+            files.length > 0 && sending && <UploadProgress fraction={sending.fraction} />
+          ) : (
+            <FieldError message={fault ?? undefined} />
+          )}
+          <Button primary label="Send report" busy={formState.isSubmitting} onPress={submit} />
+        </View>
+      }
     >
       <Field label="Indicator" hint={soFar}>
         <Choice
@@ -66,9 +88,15 @@ export function ReportSheet({ plan, onClose }: { plan: PlanDetail; onClose: () =
         }
         inputMode="decimal"
         autoFocus
-        onSubmitEditing={() => void submit()}
+        onSubmitEditing={() => void (formState.isSubmitting || submit())}
       />
       <FormText control={control} name="note" label="Note (optional)" multiline />
+      <FileChooser
+        label="Attachments (optional)"
+        files={files}
+        most={limits.attachmentsPerRecord}
+        onChange={setFiles}
+      />
     </Sheet>
   );
 }

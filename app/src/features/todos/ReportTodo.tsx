@@ -2,6 +2,7 @@ import type { TodoOf } from '@pacemark/domain/contract/todos';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { PaceBar } from '@/charts/PaceBar';
+import { FileList } from '@/features/attachments/FileList';
 import { dotted, markOf } from '@/format/labels';
 import { formatAmount, formatNumber, formatPercent } from '@/format/numbers';
 import { Text } from '@/ui/Text';
@@ -21,6 +22,7 @@ export function ReportTodo({ todo }: { todo: TodoOf<'reportApproval'> }) {
       onOpen={() => navigation.navigate('Plan', { id: planId })}
     >
       {note ? <Text>“{note}”</Text> : null}
+      <FileList files={details.attachments} />
       <View className="gap-1">
         <PaceBar {...details} accent={markOf({ status: 'closed', pace }).accent} />
         <Text variant="detail">

@@ -1,0 +1,1 @@
+export { randomUUID as newKey } from 'expo-crypto';
