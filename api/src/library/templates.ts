@@ -1,13 +1,15 @@
-import type { PageQuery } from '@pacemark/domain/contract/fields';
-import type {
-  LibraryIndicator,
-  PlanTemplate,
-  TemplateInput,
+import type { InputOf } from '@pacemark/domain/contract/index';
+import {
+  MAX_TEMPLATES,
+  type LibraryIndicator,
+  type PlanTemplate,
+  type TemplateInput,
 } from '@pacemark/domain/contract/library';
 import { invalid, unknown } from '@pacemark/domain/refusal';
+import { searchable } from '@pacemark/domain/search';
 import { announceToAll, requirePermission, type Context } from '../core/context.ts';
 import { newId } from '../core/ids.ts';
-import { mapPage, pageFrom } from '../core/paging.ts';
+import { mapPage, pageThrough } from '../core/paging.ts';
 import { inBatches } from '../db/batches.ts';
 import { fromJson, toJson, type Tables } from '../db/tables.ts';
 import { libraryOf, toIndicator } from './indicators.ts';
@@ -40,10 +42,12 @@ function toTemplate(row: TemplateRow, library: Map<string, LibraryIndicator>): P
   return { ...row, indicatorIds, indicators };
 }
 
-export async function listTemplates(ctx: Context, { cursor, limit }: PageQuery) {
-  let templates = templatesOf(ctx).orderBy('id', 'desc');
-  if (cursor) templates = templates.where('id', '<', cursor);
-  const page = pageFrom(await templates.limit(limit + 1).execute(), limit);
+/** Templates are limited in number, so their names are searched and sorted here. */
+export async function listTemplates(ctx: Context, query: InputOf<'GET /templates'>['query']) {
+  const rows = await templatesOf(ctx).orderBy('id').execute();
+  const byName = rows.toSorted((a, b) => a.name.localeCompare(b.name));
+  const wanted = searchable(query.q ?? '');
+  const page = pageThrough(byName, query, ({ name }) => searchable(name).includes(wanted));
   const library = await loadIndicatorsOf(ctx, page.items);
   return mapPage(page, (row) => toTemplate(row, library));
 }
@@ -77,7 +81,14 @@ async function saveTemplate(ctx: Context, input: TemplateInput, earlier?: PlanTe
   return template;
 }
 
-export const addTemplate = (ctx: Context, input: TemplateInput) => saveTemplate(ctx, input);
+export async function addTemplate(ctx: Context, input: TemplateInput) {
+  const template = await saveTemplate(ctx, input);
+  const all = await templatesOf(ctx).clearSelect().select('id').execute();
+  if (all.length > MAX_TEMPLATES) {
+    throw invalid('name', `An organisation has at most ${MAX_TEMPLATES} templates.`);
+  }
+  return template;
+}
 
 export async function editTemplate(ctx: Context, id: string, change: Partial<TemplateInput>) {
   const template = await loadTemplate(ctx, id);

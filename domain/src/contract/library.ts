@@ -15,6 +15,7 @@ import {
 import type { RouteTable } from './route.ts';
 
 export const MAX_CATEGORIES = 200;
+export const MAX_TEMPLATES = 500;
 
 export const libraryInput = z.object({
   name: requiredText(limits.name, 'Enter the indicator’s name.'),
@@ -89,8 +90,8 @@ export const libraryRoutes = {
     response: libraryIndicator,
   },
   'GET /templates': {
-    summary: 'Plan templates, newest first',
-    query: pageQuery,
+    summary: 'Plan templates, by name',
+    query: pageQuery.extend({ q: search }),
     response: pageOf(planTemplate),
   },
   'POST /templates': {

@@ -1,45 +1,22 @@
-import { sumOf, weightScale } from '@pacemark/domain/decimal';
+import type { PlanTemplate } from '@pacemark/domain/contract/library';
 import { limits } from '@pacemark/domain/limits';
 import { spreadWeights, weightGap } from '@pacemark/domain/weights';
+import { useState } from 'react';
 import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { formatNumber, fromTyped, toTyped } from '@/format/numbers';
+import { IndicatorPicker, TemplatePicker } from '@/features/library/pickers';
+import { toTyped } from '@/format/numbers';
 import { Badge } from '@/ui/Badge';
-import { Button, IconButton, TextButton } from '@/ui/Button';
+import { Button, ButtonRow, IconButton, SHARE_ROW, TextButton } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { FieldError } from '@/ui/Field';
 import { FormText } from '@/ui/form';
+import { FormNumber } from '@/ui/FormNumber';
+import { confirm } from '@/ui/overlays';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
-import { blankIndicator, typedWeights, type PlanForm } from './plan-form';
-
-function NumberInput({
-  form,
-  index,
-  part,
-  label,
-}: {
-  form: PlanForm;
-  index: number;
-  part: 'target' | 'weight';
-  label: string;
-}) {
-  const name = `indicators.${index}.${part}` as const;
-  const typed = useWatch({ control: form.control, name });
-  const value = fromTyped(typed);
-  const hint =
-    value !== null && toTyped(value) !== typed ? `Read as ${formatNumber(value)}` : undefined;
-  return (
-    <FormText
-      control={form.control}
-      name={name}
-      label={label}
-      hint={hint}
-      inputMode="decimal"
-      className="flex-1"
-    />
-  );
-}
+import { copiesOf, isBlank, toggleCopy } from './library-copies';
+import { blankIndicator, remainingWeight, typedWeights, type PlanForm } from './plan-form';
 
 function IndicatorCard({
   form,
@@ -71,7 +48,12 @@ function IndicatorCard({
         </View>
       </View>
       <View className="flex-row gap-2">
-        <NumberInput form={form} index={index} part="target" label="Target" />
+        <FormNumber
+          control={control}
+          name={`indicators.${index}.target`}
+          label="Target"
+          className="flex-1"
+        />
         <FormText
           control={control}
           name={`indicators.${index}.unit`}
@@ -80,7 +62,12 @@ function IndicatorCard({
           autoCapitalize="none"
           className="flex-1"
         />
-        <NumberInput form={form} index={index} part="weight" label="Weight" />
+        <FormNumber
+          control={control}
+          name={`indicators.${index}.weight`}
+          label="Weight"
+          className="flex-1"
+        />
       </View>
     </Card>
   );
@@ -88,14 +75,12 @@ function IndicatorCard({
 
 export function IndicatorFields({ form }: { form: PlanForm }) {
   const { control } = form;
-  const { fields, append, remove } = useFieldArray({ control, name: 'indicators' });
+  const { fields, append, remove, replace } = useFieldArray({ control, name: 'indicators' });
   const error = useFormState({ control, name: 'indicators' }).errors.indicators;
+  const [picking, setPicking] = useState<'indicator' | 'template' | null>(null);
+  const current = () => form.getValues('indicators');
+  const stopPicking = () => setPicking(null);
 
-  function add() {
-    const used = sumOf(typedWeights(form.getValues('indicators')), weightScale.toScaled);
-    const remaining = weightScale.fromScaled(weightScale.toScaled(100) - used);
-    append(blankIndicator(remaining >= 1 ? toTyped(remaining) : ''));
-  }
   const spread = () =>
     spreadWeights(fields.length).forEach((weight, index) =>
       form.setValue(`indicators.${index}.weight`, toTyped(weight), {
@@ -103,6 +88,12 @@ export function IndicatorFields({ form }: { form: PlanForm }) {
         shouldValidate: true,
       }),
     );
+  async function applyTemplate(template: PlanTemplate) {
+    const title = `Replace these indicators with those of ${template.name}?`;
+    if (!current().every(isBlank) && !(await confirm({ title, action: 'Replace' }))) return;
+    replace(copiesOf(template.indicators));
+    if (form.getValues('title') === '') form.setValue('title', template.name);
+  }
 
   return (
     <Section title="Indicators" count={fields.length}>
@@ -111,9 +102,42 @@ export function IndicatorFields({ form }: { form: PlanForm }) {
       ))}
       <FieldError message={error?.root?.message ?? error?.message} />
       {fields.length < limits.indicatorsPerPlan && (
-        <Button flat icon="plus" label="Add indicator" onPress={add} />
+        <ButtonRow>
+          <Button
+            flat
+            icon="book-open"
+            label="From library"
+            className={SHARE_ROW}
+            onPress={() => setPicking('indicator')}
+          />
+          <Button
+            flat
+            icon="plus"
+            label="Add indicator"
+            className={SHARE_ROW}
+            onPress={() => append(blankIndicator(remainingWeight(current())))}
+          />
+        </ButtonRow>
       )}
-      {fields.length > 1 && <TextButton label="Spread weights evenly" onPress={spread} />}
+      <View className="flex-row flex-wrap justify-between gap-x-4">
+        <TextButton label="Use a template" onPress={() => setPicking('template')} />
+        {fields.length > 1 && <TextButton label="Spread weights evenly" onPress={spread} />}
+      </View>
+      {picking === 'indicator' && (
+        <IndicatorPicker
+          title="Add from the library"
+          chosenIds={fields.flatMap(({ libraryId }) => libraryId ?? [])}
+          onPick={(entry) => replace(toggleCopy(current(), entry))}
+          onClose={stopPicking}
+        />
+      )}
+      {picking === 'template' && (
+        <TemplatePicker
+          title="Use a template"
+          onPick={(template) => void applyTemplate(template)}
+          onClose={stopPicking}
+        />
+      )}
     </Section>
   );
 }

@@ -2,13 +2,32 @@ import { useMe } from '@/api/me';
 import { useApi } from '@/api/queries';
 import type { WithParams } from '@/navigation/screen-table';
 import { UnloadedPage } from '@/ui/Page';
-import { newPlanValues, valuesOfPlan } from './plan-form';
+import { copiesOf } from './library-copies';
+import { newPlanValues, valuesOfPlan, type PlanValues } from './plan-form';
 import { PlanEditor } from './PlanEditor';
 
-export type NewPlanParams = Record<string, never>;
+/** A new plan can start from one library indicator, or from a template. */
+export type NewPlanParams = { indicatorId?: string; templateId?: string };
 
-export function NewPlanScreen() {
-  return <PlanEditor initial={newPlanValues(useMe())} />;
+function FromIndicator({ id, blank }: { id: string; blank: PlanValues }) {
+  const read = useApi('GET /library/:id', { params: { id } });
+  if (!read.data) return <UnloadedPage title="New plan" width="form" read={read} />;
+  return <PlanEditor initial={{ ...blank, indicators: copiesOf([read.data]) }} />;
+}
+
+function FromTemplate({ id, blank }: { id: string; blank: PlanValues }) {
+  const read = useApi('GET /templates/:id', { params: { id } });
+  if (!read.data) return <UnloadedPage title="New plan" width="form" read={read} />;
+  const { name, indicators } = read.data;
+  return <PlanEditor initial={{ ...blank, title: name, indicators: copiesOf(indicators) }} />;
+}
+
+export function NewPlanScreen({ route }: WithParams<NewPlanParams | undefined>) {
+  const blank = newPlanValues(useMe());
+  const { indicatorId, templateId } = route.params ?? {};
+  if (indicatorId) return <FromIndicator id={indicatorId} blank={blank} />;
+  if (templateId) return <FromTemplate id={templateId} blank={blank} />;
+  return <PlanEditor initial={blank} />;
 }
 
 export function EditPlanScreen({ route }: WithParams<{ id: string }>) {

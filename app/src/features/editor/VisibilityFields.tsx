@@ -1,11 +1,9 @@
-import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 import { useApi } from '@/api/queries';
-import { namedPerson, PersonPicker, TeamPicker, type Named } from '@/features/organisation/pickers';
-import { Button } from '@/ui/Button';
-import { Choice, RemovableChip } from '@/ui/Chips';
-import { Field, FieldError } from '@/ui/Field';
+import { namedPerson, PersonPicker, TeamPicker } from '@/features/organisation/pickers';
+import { Choice } from '@/ui/Chips';
+import { FieldError } from '@/ui/Field';
+import { PickedField } from '@/ui/PickedField';
 import { Section } from '@/ui/Section';
 import type { PlanForm, PlanValues } from './plan-form';
 
@@ -23,31 +21,23 @@ interface ListProps {
 }
 
 function Listed({ form, name, label, hint }: ListProps) {
-  const { value: listed, onChange } = useController({ control: form.control, name }).field;
-  const [isPicking, setPicking] = useState(false);
-  const chosenIds = listed.map(({ id }) => id);
-  const toggle = (entry: Named) =>
-    onChange(
-      chosenIds.includes(entry.id)
-        ? listed.filter(({ id }) => id !== entry.id)
-        : [...listed, entry],
-    );
-  const picker = { title: `Choose ${name}`, chosenIds, onClose: () => setPicking(false) };
+  const { value, onChange } = useController({ control: form.control, name }).field;
   return (
-    <Field label={label} hint={hint}>
-      <View className="flex-row flex-wrap gap-2">
-        {listed.map((entry) => (
-          <RemovableChip key={entry.id} label={entry.name} onRemove={() => toggle(entry)} />
-        ))}
-        <Button flat icon="plus" label={picker.title} onPress={() => setPicking(true)} />
-      </View>
-      {isPicking && name === 'people' && (
-        <PersonPicker {...picker} onPick={(person) => toggle(namedPerson(person))} />
-      )}
-      {isPicking && name === 'departments' && (
-        <TeamPicker {...picker} onPick={(team) => toggle({ id: team.id, name: team.name })} />
-      )}
-    </Field>
+    <PickedField
+      label={label}
+      hint={hint}
+      action={`Choose ${name}`}
+      value={value}
+      onChange={onChange}
+    >
+      {(picker, toggle) =>
+        name === 'people' ? (
+          <PersonPicker {...picker} onPick={(person) => toggle(namedPerson(person))} />
+        ) : (
+          <TeamPicker {...picker} onPick={toggle} />
+        )
+      }
+    </PickedField>
   );
 }
 

@@ -7,25 +7,25 @@ import {
   type PlanDetail,
   type PlanInput,
 } from '@pacemark/domain/contract/plans';
+import { sumOf, weightScale } from '@pacemark/domain/decimal';
 import { limits } from '@pacemark/domain/limits';
 import type { UseFormReturn } from 'react-hook-form';
 import * as z from 'zod';
 import type { Member } from '@/api/me';
 import { namedPerson } from '@/features/organisation/pickers';
 import { fromTyped, toTyped, typedNumber } from '@/format/numbers';
-
-const named = z.object({ id: z.string(), name: z.string() });
+import { pickedEntry } from '@/ui/PickedField';
 
 const fields = z.object({
   ...planInput.pick({ title: true, description: true, startDate: true, endDate: true }).shape,
-  owner: named,
+  owner: pickedEntry,
   visibility: z.enum(['all', 'departments', 'people']),
-  departments: z.array(named),
-  people: z.array(named),
+  departments: z.array(pickedEntry),
+  people: z.array(pickedEntry),
   indicators: z
     .array(indicatorInput.extend({ target: typedNumber(amount), weight: typedNumber(weight) }))
     .min(1, 'Add at least one indicator.')
-    .max(limits.indicatorsPerPlan),
+    .max(limits.indicatorsPerPlan, `A plan has at most ${limits.indicatorsPerPlan} indicators.`),
 });
 
 export const planForm = fields.transform((values, context): PlanInput => {
@@ -52,6 +52,13 @@ export type PlanForm = UseFormReturn<PlanValues, unknown, PlanInput>;
 
 export const typedWeights = (indicators: IndicatorValues[]) =>
   indicators.map((each) => fromTyped(each.weight) ?? 0);
+
+/** The weight to offer one more indicator: what the others leave, if that is enough. */
+export function remainingWeight(indicators: IndicatorValues[]): string {
+  const used = sumOf(typedWeights(indicators), weightScale.toScaled);
+  const remaining = weightScale.fromScaled(weightScale.toScaled(100) - used);
+  return remaining >= 1 ? toTyped(remaining) : '';
+}
 
 export const blankIndicator = (weight: string): IndicatorValues => ({
   name: '',

@@ -1,8 +1,8 @@
-import { LibraryScreen } from '@/features/library/LibraryScreen';
+import { LibraryScreen, type LibraryParams } from '@/features/library/LibraryScreen';
 import type { ScreenTable } from '../screen-table';
 
 export type LibraryScreens = {
-  Library: undefined;
+  Library: LibraryParams;
 };
 
 export const libraryScreens: ScreenTable<LibraryScreens> = {
