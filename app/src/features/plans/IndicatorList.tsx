@@ -19,6 +19,7 @@ function Indicator({ plan, indicator }: { plan: PlanDetail; indicator: PlanIndic
         </Text>
       </View>
       <PaceBar
+        animated
         {...indicator}
         expected={plan.expected}
         accent={markOf({ status: plan.status, pace }).accent}

@@ -1,0 +1,50 @@
+import { Pressable, View } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
+import { formatNumber } from '@/format/numbers';
+import { useColors } from '@/theme/colors';
+import { Text } from '@/ui/Text';
+import type { Share } from './StackedBar';
+
+const TALLEST = 84;
+
+/** Counts side by side. Each column opens what it counts. */
+export function ColumnChart({ columns }: { columns: readonly (Share & { spoken: string })[] }) {
+  const colors = useColors();
+  const most = Math.max(1, ...columns.map(({ count }) => count));
+  return (
+    <View className="flex-row">
+      {columns.map(({ label, count, accent, spoken, onPress }) => {
+        const height = count === 0 ? 0 : Math.max(4, (TALLEST * count) / most);
+        return (
+          <Pressable
+            key={label}
+            role="button"
+            aria-label={spoken}
+            className="flex-1 justify-end gap-1 active:opacity-60"
+            onPress={onPress}
+          >
+            <Text variant="detail" strong tone="ink" className="text-center">
+              {formatNumber(count)}
+            </Text>
+            <View className="border-b border-edge">
+              <Svg aria-hidden width="100%" height={height}>
+                <Rect
+                  x="14%"
+                  y={0.5}
+                  width="72%"
+                  height={height + 4}
+                  rx={4}
+                  fill={colors[accent]}
+                  stroke={colors.edge}
+                />
+              </Svg>
+            </View>
+            <Text variant="small" className="text-center">
+              {label}
+            </Text>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
