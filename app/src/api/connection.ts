@@ -30,6 +30,8 @@ const isAnswering = (server: string) =>
 /** Keeps `useIsOnline` true to the server's state. Returns how to stop. */
 export function watchConnection(): () => void {
   let nextProbe: ReturnType<typeof setTimeout> | undefined;
+  let lastAnswered = true;
+  let network = '';
   let latest: Promise<boolean> | null = null;
 
   /** Takes the place of any probe that is under way, whose network may have gone. */
@@ -40,19 +42,24 @@ export function watchConnection(): () => void {
     const asked = (latest = isAnswering(server));
     void asked.then((answers) => {
       if (asked !== latest) return;
-      onlineManager.setOnline(answers);
       latest = null;
+      lastAnswered = answers;
+      onlineManager.setOnline(answers);
       if (!answers) nextProbe = setTimeout(probe, PROBE_WHILE_OFFLINE_MS);
     });
   }
   // Left on, NetInfo would ask a Google address.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   const stops = [
-    NetInfo.addEventListener(probe),
+    NetInfo.addEventListener(({ type, isConnected }) => {
+      // Android also reports every change in the signal's strength.
+      if (network !== `${type} ${isConnected}`) probe();
+      network = `${type} ${isConnected}`;
+    }),
     sessionStore.subscribe(probe),
     doubts.subscribe(() => latest === null && probe()),
     // In a browser, React Query also sets it from the window's events.
-    onlineManager.subscribe(() => latest === null && probe()),
+    onlineManager.subscribe((isOnline) => isOnline !== lastAnswered && probe()),
   ];
   return () => {
     stops.forEach((stop) => stop());

@@ -49,13 +49,17 @@ function pathOf(pattern: string, { params = {}, query = {} }: AnyRequest): strin
   return pairs.length > 0 ? `${path}?${pairs.join('&')}` : path;
 }
 
-/** A proxy's answer is no problem document, so any body is taken. */
+/**
+ * Only a problem document is our server's word. A proxy's or a hotel portal's 401 or 404 counts as
+ * no answer, so that it cannot sign anyone out, empty the cache or fail a queued report.
+ */
 export function refusalFrom(status: number, body: string): ApiError {
   try {
     const { detail, errors } = JSON.parse(body) as Problem;
     return new ApiError(status, errors[0]?.message ?? detail, errors);
   } catch {
-    return new ApiError(status, `The server answered with error ${status}.`);
+    if (status === 413) return new ApiError(413, 'This is too large for the server’s proxy.');
+    return new ApiError(0, `The server cannot be reached (error ${status}).`);
   }
 }
 

@@ -14,9 +14,8 @@ export const planRequests = (id: string) => ({
 });
 
 async function readAhead(): Promise<void> {
-  const mine = queryClient.prefetchInfiniteQuery(
-    pagesQuery('GET /plans', { query: { filter: 'mine' } }),
-  );
+  void queryClient.prefetchInfiniteQuery(pagesQuery('GET /todos', { query: {} }));
+  void queryClient.prefetchInfiniteQuery(pagesQuery('GET /plans', { query: { filter: 'mine' } }));
   const active = await queryClient.fetchQuery(
     readQuery('GET /plans', { query: { filter: 'mine', status: 'active' } }),
   );
@@ -31,10 +30,9 @@ async function readAhead(): Promise<void> {
       queryClient.prefetchInfiniteQuery(pagesQuery('GET /comments', comments)),
     ]);
   }
-  await mine;
 }
 
-/** Reads my active plans now, and again soon after each `refresh`, so that they open offline. */
+/** Reads my to-dos and active plans now, and again soon after each `refresh`, so that they open offline. */
 export function keepMyPlansAtHand() {
   let timer: ReturnType<typeof setTimeout> | undefined;
   function run() {

@@ -15,7 +15,7 @@ import { queryClient, refreshAll } from '../query-client';
 import { deviceOwner, sessionStore } from '../session';
 import { createStore, useStore } from '../store';
 import type { Message, OutboxItem } from './item';
-import { createSender, type Transport } from './sender';
+import { createSender, type Progress, type Transport } from './sender';
 import { openShelf, type Device, type Shelf } from './shelf';
 
 /** A form waits this long for the server's verdict, and then leaves its item to the queue. */
@@ -25,12 +25,11 @@ const NO_ROOM =
 
 const device: Device = { storage: AsyncStorage, keepFile, dropFile, newKey, aloneAmongTabs };
 const items = createStore<OutboxItem[]>([]);
-const progress = createStore<{ id: string; fraction: number } | null>(null);
+const progress = createStore<Progress | null>(null);
 let current: { shelf: Shelf; replay: () => Promise<void>; close: () => void } | null = null;
 
 /** What the signed-in person has not yet got to the server, oldest first. */
 export const useUnsent = () => useStore(items);
-/** The item that is being sent, and how much of its files has gone. */
 export const useSendingProgress = () => useStore(progress);
 
 function opened() {
@@ -110,6 +109,7 @@ function followSession(): void {
   const owner = deviceOwner();
   current?.close();
   items.set([]);
+  progress.set(null);
   current = owner === null ? null : open(owner);
 }
 followSession();

@@ -16,14 +16,21 @@ export interface Transport {
   post(request: ReturnType<typeof requestOf>, idempotencyKey: string): Promise<unknown>;
 }
 
+/** The item in hand: how much of its files has gone, or why it has to be tried again. */
+export interface Progress {
+  id: string;
+  fraction?: number;
+  setback?: string;
+}
+
 export interface SenderOptions {
   device: Device;
   shelf: Shelf;
   transport: Transport;
   queryClient: QueryClient;
   retryDelay?: (failures: number) => number;
-  /** The item in hand, with how much of its files has gone; `null` between items. */
-  onProgress?: (progress: { id: string; fraction: number } | null) => void;
+  /** `null` when no item is in hand. */
+  onProgress?: (progress: Progress | null) => void;
   onSent?: (item: OutboxItem, answer: unknown) => void;
   onRefused?: (item: OutboxItem, reason: string) => void;
 }
@@ -74,12 +81,14 @@ export function createSender(options: SenderOptions) {
       await shelf.remove(item.id);
       if (!isStopped) options.onSent?.(item, answer);
     } catch (error) {
-      if (!isFinal(error)) throw error;
+      if (!isFinal(error)) {
+        onProgress?.({ id: item.id, setback: (error as Error).message });
+        throw error;
+      }
       await shelf.update(item.id, { refusal: error.message });
       if (!isStopped) options.onRefused?.(item, error.message);
-    } finally {
-      onProgress?.(null);
     }
+    onProgress?.(null);
   }
 
   async function sendAll(): Promise<void> {

@@ -1,4 +1,5 @@
 import { ATTACHMENT_MEGABYTES } from '@pacemark/domain/contract/attachments';
+import { View } from 'react-native';
 import type { FileRef } from '@/api/files/file-ref';
 import { Button, ButtonRow, SHARE_ROW } from '@/ui/Button';
 import { Field } from '@/ui/Field';
@@ -24,14 +25,16 @@ export function FileChooser({ label, files, most, onChange }: Props) {
   });
   return (
     <Field label={label} hint={`Up to ${most}, of at most ${ATTACHMENT_MEGABYTES} MB each.`}>
-      <FileList
-        files={files}
-        onRemove={(file) => onChange(files.filter((each) => each !== file))}
-      />
-      <ButtonRow>
-        <Button icon="image" label="Add photo" {...adds('photos')} />
-        <Button icon="paperclip" label="Add file" {...adds('files')} />
-      </ButtonRow>
+      <View className="gap-3">
+        <FileList
+          files={files}
+          onRemove={(file) => onChange(files.filter((each) => each !== file))}
+        />
+        <ButtonRow>
+          <Button icon="image" label="Add photo" {...adds('photos')} />
+          <Button icon="paperclip" label="Add file" {...adds('files')} />
+        </ButtonRow>
+      </View>
     </Field>
   );
 }

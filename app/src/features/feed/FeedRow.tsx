@@ -27,10 +27,18 @@ const LIKED: Partial<Record<FeedVerb, string>> = {
   commented: 'liked a comment on',
 };
 
+const QUOTED_CHARACTERS = 140;
+
+function shortened(text: string): string {
+  const characters = [...text.replace(/\s+/g, ' ')];
+  const start = characters.slice(0, QUOTED_CHARACTERS).join('');
+  return characters.length > QUOTED_CHARACTERS ? `${start}…` : start;
+}
+
 function detailOf({ report, comment, ownerName }: FeedEvent): string {
   if (report)
     return `${report.indicatorName} +${formatAmount(report.amount, report.unit)} by ${report.reporterName}`;
-  return comment ? `“${comment}”` : `${ownerName}’s plan`;
+  return comment ? `“${shortened(comment)}”` : `${ownerName}’s plan`;
 }
 
 export function FeedRow({ event }: { event: FeedEvent }) {

@@ -1,6 +1,7 @@
 import { commentText } from '@pacemark/domain/contract/comments';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { useIsOnline } from '@/api/connection';
 import type { Message, OutboxItem } from '@/api/outbox/item';
 import { discard, sendAgain, useSendingProgress } from '@/api/outbox/outbox';
 import { FileList } from '@/features/attachments/FileList';
@@ -55,7 +56,8 @@ function PostAsComment({ item: { id, message, files } }: { item: OutboxItem }) {
 export function UnsentCard({ item, onOpen }: { item: OutboxItem; onOpen?: () => void }) {
   const { id, message, files, refusal } = item;
   const progress = useSendingProgress();
-  const isSending = progress?.id === id;
+  const { fraction, setback } = progress?.id === id && refusal === null ? progress : {};
+  const isOnline = useIsOnline();
   const mark = refusal === null ? QUEUED : NOT_SENT;
   const text = textOf(message);
 
@@ -78,7 +80,8 @@ export function UnsentCard({ item, onOpen }: { item: OutboxItem; onOpen?: () => 
       />
       {text ? <Text selectable>“{text}”</Text> : null}
       <FileList files={files} />
-      {isSending && files.length > 0 && <UploadProgress fraction={progress.fraction} />}
+      {fraction !== undefined && files.length > 0 && <UploadProgress fraction={fraction} />}
+      {setback && isOnline ? <Text variant="detail">Trying again shortly. {setback}</Text> : null}
       {refusal !== null && <Text tone="alarm">{refusal}</Text>}
       <View className="-mb-2 flex-row flex-wrap gap-x-5">
         {refusal !== null && message.kind === 'report' && <PostAsComment item={item} />}

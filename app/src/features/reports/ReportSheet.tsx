@@ -10,8 +10,9 @@ import type { FileRef } from '@/api/files/file-ref';
 import { send, useSendingProgress } from '@/api/outbox/outbox';
 import { FileChooser } from '@/features/attachments/FileChooser';
 import { UploadProgress } from '@/features/attachments/UploadProgress';
+import { useUnsentOf } from '@/features/outbox/UnsentItems';
 import { dotted } from '@/format/labels';
-import { formatAmount, formatNumber, fromTyped, typedNumber } from '@/format/numbers';
+import { countOf, formatAmount, formatNumber, fromTyped, typedNumber } from '@/format/numbers';
 import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/Chips';
 import { Field, FieldError } from '@/ui/Field';
@@ -36,7 +37,11 @@ export function ReportSheet({ plan, onClose }: { plan: PlanDetail; onClose: () =
   const understood = fromTyped(useWatch({ control, name: 'amount' }));
   const [files, setFiles] = useState<FileRef[]>([]);
   const [fault, setFault] = useState<string | null>(null);
-  const sending = useSendingProgress();
+  const fraction = useSendingProgress()?.fraction;
+  const queued = useUnsentOf(plan.id, 'report').filter(
+    ({ message, refusal }) =>
+      refusal === null && message.kind === 'report' && message.report.planIndicatorId === chosenId,
+  );
   const submit = form.handleSubmit(async (report) => {
     const about = { planId: plan.id, planTitle: plan.title };
     const measure = { indicatorName: indicator?.name ?? '', unit: indicator?.unit ?? '' };
@@ -50,6 +55,7 @@ export function ReportSheet({ plan, onClose }: { plan: PlanDetail; onClose: () =
     dotted(
       `${formatNumber(indicator.completed)} of ${formatAmount(indicator.target, indicator.unit)} approved`,
       indicator.pending > 0 && `${formatNumber(indicator.pending)} waiting`,
+      queued.length > 0 && !formState.isSubmitting && `${countOf(queued.length, 'report')} queued`,
     );
   return (
     <Sheet
@@ -61,7 +67,7 @@ export function ReportSheet({ plan, onClose }: { plan: PlanDetail; onClose: () =
       footer={
         <View className="gap-2">
           {formState.isSubmitting ? (
-            files.length > 0 && sending && <UploadProgress fraction={sending.fraction} />
+            files.length > 0 && fraction !== undefined && <UploadProgress fraction={fraction} />
           ) : (
             <FieldError message={fault ?? undefined} />
           )}
