@@ -4,9 +4,26 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+const MOST_REMEMBERED = 10_000;
+
+/** Parsing and printing dates is slow, and every row of a list asks about the same few days. */
+function remembering<Input, Output>(convert: (input: Input) => Output) {
+  const known = new Map<Input, Output>();
+  return (input: Input): Output => {
+    let output = known.get(input);
+    if (output === undefined) {
+      if (known.size >= MOST_REMEMBERED) known.clear();
+      known.set(input, (output = convert(input)));
+    }
+    return output;
+  };
+}
+
 /** Days since 1970-01-01. */
-export const dayNumber = (date: string) => Date.parse(date) / DAY_MS;
-export const dateOfDay = (day: number) => new Date(day * DAY_MS).toISOString().slice(0, 10);
+export const dayNumber = remembering((date: string) => Date.parse(date) / DAY_MS);
+export const dateOfDay = remembering((day: number) =>
+  new Date(day * DAY_MS).toISOString().slice(0, 10),
+);
 export const addDays = (date: string, days: number) => dateOfDay(dayNumber(date) + days);
 export const daysBetween = (from: string, to: string) => dayNumber(to) - dayNumber(from);
 export const laterDate = (first: string, second: string) => (first > second ? first : second);
