@@ -144,7 +144,12 @@ test('a plan starts from a template with weights that sum to 100, less what is a
     ['Études livrées', '2.5', '33'],
   ]);
 
+  await button(page, 'Cancel').click();
   await company.owner.patch(`/library/${visits.id}`, { archived: true });
+  await expect(part(page, 'library-entry')).toContainText('archived');
+  await button(page, 'Start a plan with Sales quarter').click();
+  await field(part(page, 'indicator-1'), 'Target').fill('99');
+  await expect(part(page, 'indicator-2')).toHaveCount(0);
   await button(page, 'Use a template').click();
   await button(sheet(page), /^Sales quarter.*archived/).click();
   await button(page, 'Replace').click();

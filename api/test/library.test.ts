@@ -49,7 +49,7 @@ describe('the library', () => {
 
   test('pages by name, through equal names too, and holds nothing of another organisation', async () => {
     const library = await startLibrary();
-    for (const name of ['b', 'C', 'B', 'a', 'b']) await library.add(name);
+    for (const name of ['b', 'C', 'B', 'Á', 'b']) await library.add(name);
     const { owner: stranger } = await foundOrganisation(library, 'Globex');
     await stranger.post('/library', { name: 'A', defaultTarget: 1 });
     const seen = [];
@@ -59,7 +59,7 @@ describe('the library', () => {
       seen.push(...page.items.map(({ name }) => name));
       cursor = page.nextCursor && `&cursor=${page.nextCursor}`;
     } while (cursor);
-    expect(seen).toEqual(['a', 'b', 'B', 'b', 'C']);
+    expect(seen).toEqual(['Á', 'b', 'B', 'b', 'C']);
   });
 
   test('editing or archiving an entry leaves a plan’s copy untouched, and can be undone', async () => {

@@ -56,7 +56,8 @@ async function saveIndicator(ctx: Context, id: string, input: LibraryInput) {
     id,
     orgId: ctx.org.id,
     name,
-    searchName: searchable(name),
+    // The list is sorted by it, so É goes with E.
+    searchName: searchable(name).normalize('NFD').replace(/\p{M}/gu, ''),
     searchText: searchable([name, category, description].join('\n')),
     unit,
     category,

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { NotificationRequest, NotificationResponse } from 'expo-notifications';
+import type * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import type { PushGateway, Reminder } from './push-gateway';
 
@@ -8,17 +8,18 @@ const ASKED_KEY = 'reminders.asked';
 const channelId = 'reminders';
 
 // On first use, since importing it at start-up has crashed Expo Go on Android.
-const load = () => import('expo-notifications');
+// eslint-disable-next-line @typescript-eslint/no-require-imports
+const load = () => require('expo-notifications') as typeof Notifications;
 
 /** What a notification carries. The reminder is JSON, which both systems give back unchanged. */
 type Payload = { recipient: string | null; reminder: string };
-const payloadOf = ({ content }: NotificationRequest) => content.data as Payload;
-const reminderOf = (request: NotificationRequest) =>
+const payloadOf = ({ content }: Notifications.NotificationRequest) => content.data as Payload;
+const reminderOf = (request: Notifications.NotificationRequest) =>
   JSON.parse(payloadOf(request).reminder) as Reminder;
 
 /** Android shows neither its permission prompt nor a notification until there is a channel. */
 async function loadWithChannel() {
-  const native = await load();
+  const native = load();
   if (Platform.OS === 'android') {
     const importance = native.AndroidImportance.DEFAULT;
     await native.setNotificationChannelAsync(channelId, { name: 'Reminders', importance });
@@ -26,8 +27,8 @@ async function loadWithChannel() {
   return native;
 }
 
-async function triggerOf({ when }: Reminder) {
-  const { DATE, DAILY } = (await load()).SchedulableTriggerInputTypes;
+function triggerOf({ when }: Reminder) {
+  const { DATE, DAILY } = load().SchedulableTriggerInputTypes;
   if (when === 'now') return { channelId };
   return 'at' in when
     ? ({ type: DATE, date: Date.parse(when.at), channelId } as const)
@@ -38,7 +39,7 @@ async function triggerOf({ when }: Reminder) {
 export const gateway: PushGateway = {
   async register(token) {
     if (token === (await AsyncStorage.getItem(RECIPIENT_KEY))) return;
-    const native = await load();
+    const native = load();
     await native.cancelAllScheduledNotificationsAsync();
     await native.dismissAllNotificationsAsync();
     await (token
@@ -55,43 +56,36 @@ export const gateway: PushGateway = {
     await native.scheduleNotificationAsync({
       identifier: id,
       content: { title, body, data, sound: true },
-      trigger: await triggerOf(reminder),
+      trigger: triggerOf(reminder),
     });
   },
 
   onReceive(handler) {
-    let isListening = true;
-    async function receive({ notification: { request } }: NotificationResponse) {
-      const native = await load();
-      const recipient = await AsyncStorage.getItem(RECIPIENT_KEY);
-      if (!isListening) return;
+    const native = load();
+    async function receive({ notification: { request } }: Notifications.NotificationResponse) {
       // Otherwise the same tap would be followed again after the next sign-in.
       native.clearLastNotificationResponse();
+      const recipient = await AsyncStorage.getItem(RECIPIENT_KEY);
       if (payloadOf(request).recipient === recipient) handler(reminderOf(request));
     }
-    const subscription = load().then((native) => {
-      const startedBy = native.getLastNotificationResponse();
-      if (startedBy) void receive(startedBy);
-      return native.addNotificationResponseReceivedListener((tap) => void receive(tap));
-    });
-    return () => {
-      isListening = false;
-      void subscription.then((listener) => listener.remove());
-    };
+    const startedBy = native.getLastNotificationResponse();
+    if (startedBy) void receive(startedBy);
+    const subscription = native.addNotificationResponseReceivedListener((tap) => void receive(tap));
+    return () => subscription.remove();
   },
 
   async scheduled() {
-    return (await (await load()).getAllScheduledNotificationsAsync()).map(reminderOf);
+    return (await load().getAllScheduledNotificationsAsync()).map(reminderOf);
   },
 
   async cancel(id) {
-    const native = await load();
+    const native = load();
     await native.cancelScheduledNotificationAsync(id);
     await native.dismissNotificationAsync(id);
   },
 
   async permission() {
-    const native = await load();
+    const native = load();
     // Not `granted`, which on Android stays true while the app's notifications are switched off.
     const { status, canAskAgain } = await native.getPermissionsAsync();
     if (status === native.PermissionStatus.GRANTED) return 'granted';

@@ -1,6 +1,6 @@
 import type { ReminderFacts } from '@pacemark/domain/contract/reminders';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { sessionStore, type Session } from '@/api/session';
+import { deviceOwner, sessionStore } from '@/api/session';
 import { gateway } from './local-gateway';
 import { remindersAhead, remindersOfNew, todoReminderId } from './wording';
 
@@ -13,10 +13,6 @@ interface Known {
   /** When there were more than the server lists: to-dos older than this one were there too. */
   oldestId: string;
 }
-
-/** Reminders belong to one user on one server. */
-export const recipientOf = ({ server, account }: Session) =>
-  account && `${account.userId}@${server}`;
 
 let lastTurn = Promise.resolve();
 
@@ -58,14 +54,15 @@ async function tellNewTodos(recipient: string, { todos, openTodos }: ReminderFac
 /** Brings the device's notifications into line with what the server said to `recipient`. */
 export const syncReminders = (recipient: string, facts: ReminderFacts) =>
   inTurn(async () => {
-    if (recipient !== recipientOf(sessionStore.get())) return;
+    if (recipient !== deviceOwner()) return;
+    await gateway.register(recipient);
     await rescheduleAhead(facts);
     await tellNewTodos(recipient, facts);
   });
 
 // However a session ends (signing out, a refused token, another server), its reminders go too.
 sessionStore.subscribe(() => {
-  const recipient = recipientOf(sessionStore.get());
+  const recipient = deviceOwner();
   void inTurn(async () => {
     await gateway.register(recipient);
     if (!recipient) await AsyncStorage.removeItem(KNOWN_KEY);

@@ -58,7 +58,7 @@ function IndicatorCard({
           control={control}
           name={`indicators.${index}.unit`}
           label="Unit"
-          placeholder="visits"
+          placeholder="optional"
           autoCapitalize="none"
           className="flex-1"
         />

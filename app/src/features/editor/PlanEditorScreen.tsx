@@ -1,4 +1,5 @@
 import { useMe } from '@/api/me';
+import { useOpeningRead } from '@/api/opening-read';
 import { useApi } from '@/api/queries';
 import type { WithParams } from '@/navigation/screen-table';
 import { UnloadedPage } from '@/ui/Page';
@@ -10,13 +11,13 @@ import { PlanEditor } from './PlanEditor';
 export type NewPlanParams = { indicatorId?: string; templateId?: string };
 
 function FromIndicator({ id, blank }: { id: string; blank: PlanValues }) {
-  const read = useApi('GET /library/:id', { params: { id } });
+  const read = useOpeningRead(useApi('GET /library/:id', { params: { id } }));
   if (!read.data) return <UnloadedPage title="New plan" width="form" read={read} />;
   return <PlanEditor initial={{ ...blank, indicators: copiesOf([read.data]) }} />;
 }
 
 function FromTemplate({ id, blank }: { id: string; blank: PlanValues }) {
-  const read = useApi('GET /templates/:id', { params: { id } });
+  const read = useOpeningRead(useApi('GET /templates/:id', { params: { id } }));
   if (!read.data) return <UnloadedPage title="New plan" width="form" read={read} />;
   const { name, indicators } = read.data;
   return <PlanEditor initial={{ ...blank, title: name, indicators: copiesOf(indicators) }} />;
@@ -31,7 +32,7 @@ export function NewPlanScreen({ route }: WithParams<NewPlanParams | undefined>) 
 }
 
 export function EditPlanScreen({ route }: WithParams<{ id: string }>) {
-  const read = useApi('GET /plans/:id', { params: { id: route.params.id } });
+  const read = useOpeningRead(useApi('GET /plans/:id', { params: { id: route.params.id } }));
   if (!read.data) return <UnloadedPage title="Edit plan" width="form" read={read} />;
   return <PlanEditor plan={read.data} initial={valuesOfPlan(read.data)} />;
 }

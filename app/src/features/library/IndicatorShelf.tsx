@@ -1,7 +1,7 @@
 import type { LibraryIndicator } from '@pacemark/domain/contract/library';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useMe } from '@/api/me';
 import { useApi, useApiPages } from '@/api/queries';
 import { Button } from '@/ui/Button';
@@ -86,26 +86,22 @@ export function IndicatorShelf({ title, children }: { title: string; children: R
         }
       >
         {children}
-        <SearchField label="Search indicators" onSearch={setQ} />
-        {(canEdit || categories.length > 0) && (
-          <ScrollView
-            horizontal
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{ gap: 8 }}
-          >
+        <View className="flex-row items-center gap-2">
+          <View className="flex-1">
+            <SearchField label="Search indicators" onSearch={setQ} />
+          </View>
+          {canEdit && (
+            <Chip label="Archived" chosen={isArchive} onPress={() => setWantsArchive(!isArchive)} />
+          )}
+        </View>
+        {categories.length > 0 && (
+          <ScrollView horizontal keyboardShouldPersistTaps="handled">
             <Choice
               label="Category"
               options={['', ...categories].map((value) => ({ value, label: value || 'All' }))}
               value={category}
               onChange={setCategory}
             />
-            {canEdit && (
-              <Chip
-                label="Archived"
-                chosen={isArchive}
-                onPress={() => setWantsArchive(!isArchive)}
-              />
-            )}
           </ScrollView>
         )}
       </ListPage>

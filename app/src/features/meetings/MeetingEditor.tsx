@@ -4,6 +4,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useController, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import type { ApiError } from '@/api/client';
+import { useOpeningRead } from '@/api/opening-read';
 import { useApi } from '@/api/queries';
 import { useWrite } from '@/api/writes';
 import { namedPerson, PersonPicker } from '@/features/organisation/pickers';
@@ -78,7 +79,7 @@ function MeetingEditor({ meeting }: { meeting?: MeetingDetail }) {
         label="Minutes"
         hint={meeting && 'If you change them, everyone is asked to confirm again.'}
         multiline
-        numberOfLines={10}
+        numberOfLines={7}
         style={{ minHeight: 160 }}
       />
     </FormPage>
@@ -90,7 +91,7 @@ export function NewMeetingScreen() {
 }
 
 export function EditMeetingScreen({ route }: WithParams<{ id: string }>) {
-  const read = useApi('GET /meetings/:id', { params: { id: route.params.id } });
+  const read = useOpeningRead(useApi('GET /meetings/:id', { params: { id: route.params.id } }));
   if (!read.data) return <UnloadedPage title="Edit meeting" width="form" read={read} />;
   return <MeetingEditor meeting={read.data} />;
 }

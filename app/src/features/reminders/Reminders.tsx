@@ -1,19 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useApi } from '@/api/queries';
-import { useSession } from '@/api/session';
+import { deviceOwner } from '@/api/session';
 import { gateway } from '@/notifications/local-gateway';
 import { askPermission, checkPermission, usePermission } from '@/notifications/permission';
-import { recipientOf, syncReminders } from '@/notifications/sync';
+import { syncReminders } from '@/notifications/sync';
 
 /** Keeps the device's notifications up to date, and follows a tap on one. It draws nothing. */
 export function Reminders() {
   const navigation = useNavigation();
-  const recipient = recipientOf(useSession());
+  const [recipient] = useState(deviceOwner);
   const permission = usePermission();
   const enabled = permission !== null && permission !== 'unsupported';
-  const facts = useApi('GET /reminders', {}, { enabled }).data;
+  const { data, readAt } = useApi('GET /reminders', {}, { enabled });
+  // An answer kept from an earlier run may be older than what has been told since.
+  const [keptReadAt] = useState(readAt);
+  const facts = readAt === keptReadAt ? undefined : data;
 
   useEffect(() => {
     void checkPermission();
