@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import fs from 'node:fs';
 import { request } from 'node:http';
 import { sql } from 'kysely';
 import { expect, test, vi } from 'vitest';
@@ -7,6 +8,7 @@ import { transact } from '../../src/core/transaction.ts';
 import { report, startCompany } from '../support/company.ts';
 import { dialect, newPostgresUrl } from '../support/database.ts';
 import { startServer } from '../support/server.ts';
+import { upload, uploadRequest } from '../support/uploads.ts';
 import { listen, watch } from './support.ts';
 
 /** Collects what the server logs, instead of showing it. */
@@ -119,4 +121,22 @@ test('an unexpected error is logged without the token, and shown without its det
   expect(JSON.stringify(body)).not.toContain('Broken inside');
   expect(log()).toContain('Broken inside');
   expect(log()).not.toContain(ivo.token);
+});
+
+test('an upload to a full disk gets 503, leaves no file, and works once there is room', async ({
+  onTestFinished,
+}) => {
+  captureLog(onTestFinished);
+  const { services, ivo } = await startCompany();
+  const noRoom = (...args) =>
+    args.at(-1)(Object.assign(new Error('No space left'), { code: 'ENOSPC' }));
+  const writes = ['write', 'writev'].map((name) => vi.spyOn(fs, name).mockImplementation(noRoom));
+  const { status, body } = await ivo
+    .send('POST', ...(await uploadRequest()))
+    .finally(() => writes.forEach((write) => write.mockRestore()));
+  expect([status, body.detail]).toEqual([503, expect.stringContaining('disk is full')]);
+  expect(fs.readdirSync(services.settings.attachmentsDir, { recursive: true })).toEqual([
+    'incoming',
+  ]);
+  await upload(ivo);
 });
