@@ -1,9 +1,9 @@
-import { dayNumber, daysBetween } from '@pacemark/domain/calendar';
+import { dateOfDay, DAY_MS, dayNumber, daysBetween } from '@pacemark/domain/calendar';
 import type { CountedPlan, Run } from '@pacemark/domain/insights/counted-plan';
 import { indicatorGroupOf } from '@pacemark/domain/insights/indicators';
 import { runOf } from '@pacemark/domain/insights/trend';
 import { progressWith } from '@pacemark/domain/progress';
-import { dateAt, startOfDay } from '../core/zoned-time.ts';
+import { startOfDay } from '../core/zoned-time.ts';
 import type { Db } from '../db/store.ts';
 import { OPEN } from '../todos/todo-store.ts';
 
@@ -89,8 +89,30 @@ async function selectParts(db: Db, ids: readonly string[], decidedAfter: number)
 }
 type Parts = Awaited<ReturnType<typeof selectParts>>;
 
+const dayFinders = new Map<string, (instant: number) => number>();
+
+/** `dateAt` as a day number. A history asks for the same few days very many times. */
+function dayFinderFor(zone: string): (instant: number) => number {
+  let dayAt = dayFinders.get(zone);
+  if (!dayAt) {
+    const starts = new Map<number, number>();
+    const startOf = (day: number) => {
+      let start = starts.get(day);
+      if (start === undefined) starts.set(day, (start = startOfDay(zone, dateOfDay(day))));
+      return start;
+    };
+    dayAt = (instant) => {
+      const utcDay = Math.floor(instant / DAY_MS);
+      if (instant < startOf(utcDay)) return utcDay - 1;
+      return instant < startOf(utcDay + 1) ? utcDay : utcDay + 1;
+    };
+    dayFinders.set(zone, dayAt);
+  }
+  return dayAt;
+}
+
 function toRun(zone: string, row: Row, parts: Parts): Run | null {
-  const dayAt = (instant: number) => dayNumber(dateAt(zone, instant));
+  const dayAt = dayFinderFor(zone);
   const { closedAt } = row;
   const beganAt = Math.max(row.approvedAt, startOfDay(zone, row.startDate));
   if (closedAt !== null && closedAt <= beganAt) return null;
@@ -128,7 +150,7 @@ function toCountedPlan(zone: string, row: Row, parts: Parts): CountedPlan {
       row.pendingReports > 0 ? progressWith(indicators, ({ pending }) => pending) : row.progress,
     run: toRun(zone, row, parts),
     quietSinceDay: dayNumber(row.quietSince),
-    lastReportDay: lastReportAt === null ? null : dayNumber(dateAt(zone, lastReportAt)),
+    lastReportDay: lastReportAt === null ? null : dayFinderFor(zone)(lastReportAt),
     indicators:
       row.status === 'active'
         ? indicators.map((indicator) => {
