@@ -45,7 +45,13 @@ async function selectParts(db: Db, ids: readonly string[], decidedAfter: number)
     .selectFrom('planEvents')
     .innerJoin('reports', 'reports.id', 'planEvents.reportId')
     .select(['planEvents.planId', 'actorId', 'createdAt', 'at'])
-    .where('planEvents.planId', 'in', ids)
+    .where('planEvents.planId', 'in', (eb) =>
+      eb
+        .selectFrom('plans')
+        .select('plans.id')
+        .where('plans.id', 'in', ids)
+        .where('updatedAt', '>', decidedAfter),
+    )
     .where('kind', 'in', ['reportApproved', 'reportRejected'])
     .where('at', '>', decidedAfter)
     .$narrowType<{ actorId: string }>()
