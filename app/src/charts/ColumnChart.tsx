@@ -7,19 +7,25 @@ import type { Share } from './StackedBar';
 
 const TALLEST = 84;
 
+interface Props {
+  columns: readonly Share[];
+  /** What is counted, for a screen reader: "scores". */
+  counts: string;
+}
+
 /** Counts side by side. Each column opens what it counts. */
-export function ColumnChart({ columns }: { columns: readonly (Share & { spoken: string })[] }) {
+export function ColumnChart({ columns, counts }: Props) {
   const colors = useColors();
   const most = Math.max(1, ...columns.map(({ count }) => count));
   return (
     <View className="flex-row">
-      {columns.map(({ label, count, accent, spoken, onPress }) => {
+      {columns.map(({ label, count, accent, onPress }) => {
         const height = count === 0 ? 0 : Math.max(4, (TALLEST * count) / most);
         return (
           <Pressable
             key={label}
             role="button"
-            aria-label={spoken}
+            aria-label={`${formatNumber(count)}, ${label} ${counts}`}
             className="flex-1 justify-end gap-1 active:opacity-60"
             onPress={onPress}
           >

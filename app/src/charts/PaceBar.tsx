@@ -61,7 +61,7 @@ export function PaceBar(props: Props) {
     <Line x1={tickAt} x2={tickAt} y1={0} y2={HEIGHT} stroke={colors.ink} strokeWidth={2} />
   );
   return (
-    <View role="img" aria-label={spoken.filter(Boolean).join(', ')}>
+    <View accessible role="img" aria-label={spoken.filter(Boolean).join(', ')}>
       <Canvas>
         {bar(100, colors.well)}
         {ifApproved > progress && (

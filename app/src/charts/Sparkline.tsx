@@ -3,7 +3,7 @@ import { useColors } from '@/theme/colors';
 import { hasValue, inOrder, pathThrough, scaleOf } from './geometry';
 import { Stroke } from './marks';
 
-const SIZE = { width: 56, height: 28 };
+const SIZE = { width: 56, height: 22 };
 const DOT = 2.5;
 
 /** Decoration beside the latest value. Always 0 to 100, so that rows can be compared. */
@@ -12,7 +12,8 @@ export function Sparkline({ values }: { values: readonly (number | null)[] }) {
   const x = scaleOf(values.length - 1, DOT, SIZE.width - DOT);
   const y = scaleOf(100, SIZE.height - DOT, DOT);
   const data = inOrder(values);
-  const last = data.filter(hasValue).at(-1);
+  const [, ...later] = data.filter(hasValue);
+  const last = later.at(-1);
   if (!last) return null;
   return (
     <Svg aria-hidden {...SIZE}>

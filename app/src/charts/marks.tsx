@@ -34,11 +34,11 @@ export function Stroke({ pen, path }: { pen: Pen; path: string }) {
   );
 }
 
-/** A hollow point, which fills and grows when chosen. */
+/** A hollow point, which fills and grows when chosen. A pen with no shape draws a dash. */
 export function Point({ pen, x, y, chosen }: Spot & { pen: Pen; chosen?: boolean }) {
   const colors = useColors();
   const { color, shape } = PENS[pen];
-  if (!shape) return null;
+  if (!shape) return <Stroke pen={pen} path={`M${x - 7.5} ${y}h15`} />;
   return (
     <Path
       d={symbol(shape, chosen ? 80 : 32)() ?? ''}
@@ -58,9 +58,9 @@ export function Legend({ entries }: { entries: readonly { pen: Pen; label: strin
         <View key={pen} className="max-w-full flex-row items-center gap-1.5">
           <Svg aria-hidden width={22} height={14}>
             <Stroke pen={pen} path="M1 7H21" />
-            <Point pen={pen} x={11} y={7} />
+            {PENS[pen].shape && <Point pen={pen} x={11} y={7} />}
           </Svg>
-          <Text variant="small" className="shrink">
+          <Text variant="small" className="min-w-0 shrink">
             {label}
           </Text>
         </View>

@@ -11,7 +11,7 @@ import { useWrite } from '@/api/writes';
 import { IndicatorList } from '@/features/plans/IndicatorList';
 import { formatPeriod } from '@/format/dates';
 import { dotted } from '@/format/labels';
-import { formatPercent, toTyped, typedNumber } from '@/format/numbers';
+import { countOf, formatPercent, toTyped, typedNumber } from '@/format/numbers';
 import type { WithParams } from '@/navigation/screen-table';
 import { Button, ButtonRow, SHARE_ROW } from '@/ui/Button';
 import { Figure } from '@/ui/Figure';
@@ -23,7 +23,7 @@ import { Page, UnloadedPage } from '@/ui/Page';
 import { Section } from '@/ui/Section';
 import { EmptyState } from '@/ui/states';
 import { useUnsavedGuard } from '@/ui/unsaved-guard';
-import { blockedReason, useScore } from './score';
+import { useScore } from './score';
 import { SentScore } from './ScoreCard';
 
 const HEADER = { title: 'Appraisal', width: 'form' } as const;
@@ -36,7 +36,8 @@ function AppraisalForm({ plan, draft }: { plan: PlanDetail; draft: Score | null 
   const navigation = useNavigation();
   const me = useMe();
   const { control, handleSubmit, formState } = useForm({
-    defaultValues: { value: draft ? toTyped(draft.value) : '', comment: draft?.comment ?? '' },
+    values: { value: draft ? toTyped(draft.value) : '', comment: draft?.comment ?? '' },
+    resetOptions: { keepDirtyValues: true },
     resolver: zodResolver(schema),
   });
   const leave = useUnsavedGuard(formState.isDirty);
@@ -83,7 +84,8 @@ function AppraisalForm({ plan, draft }: { plan: PlanDetail; draft: Score | null 
     >
       {isBlocked && (
         <Notice accent="yellow" icon="clock">
-          {blockedReason(plan.pendingReports)}
+          {countOf(plan.pendingReports, 'waiting report')} must be decided before the score can be
+          sent.
         </Notice>
       )}
       {plan.ownerId === me.id && (

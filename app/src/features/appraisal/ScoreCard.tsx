@@ -42,7 +42,7 @@ export function SentScore({ plan, score }: { plan: PlanDetail; score: Score }) {
   return (
     <Card accent="violet" testID="score">
       <View className="flex-row items-center gap-2">
-        <Text variant="figure" level={2} className="flex-1">
+        <Text variant="figure" level={2} className="min-w-0 flex-1">
           Score {value}
         </Text>
         <View>

@@ -1,7 +1,6 @@
 import type { Score } from '@pacemark/domain/contract/scores';
 import { useState } from 'react';
 import { useApi, type Read } from '@/api/queries';
-import { countOf } from '@/format/numbers';
 
 /** A plan's score. Its `data` is `null` when there is none that I may see. */
 export function useScore(planId: string, enabled = true): Read<Score | null> {
@@ -11,6 +10,3 @@ export function useScore(planId: string, enabled = true): Read<Score | null> {
   if (read.error?.isPassing === false && !wasRefused) setRefused(true);
   return { ...read, data: read.data ?? (wasRefused ? null : undefined) };
 }
-
-export const blockedReason = (pendingReports: number) =>
-  `${countOf(pendingReports, 'report')} must be decided before the score can be sent.`;

@@ -12,7 +12,10 @@ import { showToast } from '@/ui/overlays';
 const NAME_LENGTH = 48;
 
 const slugOf = (text: string) =>
-  [...text.replace(/[\s/\\:*?"<>|%#.,]+/g, '-')].slice(0, NAME_LENGTH).join('');
+  [...text.replace(/[\s/\\:*?"<>|%#.,]+/g, ' ').trim()]
+    .slice(0, NAME_LENGTH)
+    .join('')
+    .replaceAll(' ', '-');
 
 interface Props<Key extends RouteKey> {
   /** The team or person that the table is about. */
@@ -33,6 +36,7 @@ export function ExportButton<Key extends RouteKey>({ subject, rows, route, reque
       const bytes = await download(route, { ...request, query });
       await saveCsv(`${slugOf(subject)}-${rows}-${today}.csv`, bytes);
     },
+    gcTime: 0,
     onError: ({ message }) => showToast(message, 'failure'),
   });
   return isPending ? (

@@ -38,7 +38,7 @@ export function Age({ read }: { read: Read<unknown> }) {
   return (
     <View className="flex-row items-center gap-2">
       <Icon name={isOnline ? 'alert-triangle' : 'wifi-off'} size={14} tone="quiet" />
-      <Text variant="detail" className="flex-1">
+      <Text variant="detail" className="min-w-0 flex-1">
         Last updated {formatAgo(read.readAt)}
       </Text>
       {isOnline && <CardLink label="Retry" onPress={read.refetch} />}
@@ -62,7 +62,7 @@ export function BandCard({ title, terms, actions, accent, testID, children }: Ba
   return (
     <Card accent={accent} face="bg-card" className="grow" testID={testID}>
       <View className="flex-row items-center border-b border-edge bg-well pl-4 pr-1">
-        <Text variant="heading" level={2} className="flex-1 py-2">
+        <Text variant="heading" level={2} className="min-w-0 flex-1 py-2">
           {title}
         </Text>
         {actions}
@@ -120,7 +120,7 @@ export function CardLink({ label, onPress }: { label: string; onPress: () => unk
       className="min-h-11 min-w-11 shrink flex-row items-center gap-1 active:opacity-60"
       onPress={() => void onPress()}
     >
-      <Text variant="detail" strong tone="link" className="shrink">
+      <Text variant="detail" strong tone="link" className="min-w-0 shrink">
         {label}
       </Text>
       <Icon name="chevron-right" size={14} tone="link" />

@@ -16,7 +16,7 @@ import { Strong, Text } from '@/ui/Text';
 import { Story } from './cards/SummaryCard';
 import { Age } from './InsightCard';
 import { attentionMarkOf } from './PlanRowCard';
-import { countRunning, paceAccent } from './wording';
+import { countRunning, paceAccent, phrases } from './wording';
 
 function MostUrgent({ plan }: { plan: PlanRow }) {
   const navigation = useNavigation();
@@ -29,7 +29,7 @@ function MostUrgent({ plan }: { plan: PlanRow }) {
             <Strong>{plan.ownerName}</Strong> needs you most
           </>
         }
-        detail={dotted(plan.title, ...plan.reasons)}
+        detail={`${plan.title}\n${phrases(...plan.reasons)}`}
         onPress={() => navigation.navigate('Plan', { id: plan.id })}
       />
     </View>
@@ -48,7 +48,7 @@ function TeamSummary({ summary }: { summary: Summary }) {
         onPress={() => navigation.navigate('Team', { id: teamId })}
       >
         <View className="min-h-11 flex-row items-center gap-2 border-b border-edge bg-well px-4 py-2">
-          <Text variant="heading" className="flex-1">
+          <Text variant="heading" className="min-w-0 flex-1">
             {teamName}
           </Text>
           <View>{overallPace && <Badge {...PACE_MARKS[overallPace]} />}</View>

@@ -21,6 +21,7 @@ import { weekLabels } from './cards/TrendChart';
 import { Columns } from './Columns';
 import { ExportButton } from './ExportButton';
 import { Age } from './InsightCard';
+import { useLastAnswer } from './last-answer';
 import { TeamLine } from './lines';
 import { countPeople, countRunning, formatGap, paceAccent } from './wording';
 
@@ -92,10 +93,11 @@ function OwnTeams() {
 export function MyTeamScreen() {
   const navigation = useNavigation();
   const { departmentId, membership } = useMe();
-  const [q, setQ] = useState('');
+  // The search field sets it as it appears, and so stays however few teams then match.
+  const [q, setQ] = useState<string>();
   const route = 'GET /team-progress';
   const request = { query: { q } };
-  const tree = useApiPages(route, request, { keepPrevious: true });
+  const tree = useApiPages(route, request, useLastAnswer());
   const total = tree.firstPage?.total;
   return (
     <ListPage
@@ -131,7 +133,7 @@ export function MyTeamScreen() {
           request={request}
         />
       </View>
-      {(q !== '' || (total ?? 0) >= SEARCH_FROM || tree.isWaitingForNetwork) && (
+      {(q !== undefined || (total ?? 0) >= SEARCH_FROM) && (
         <SearchField label="Search teams" onSearch={setQ} />
       )}
     </ListPage>

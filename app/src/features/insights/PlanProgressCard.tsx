@@ -18,16 +18,14 @@ import { formatGap } from './wording';
 function describe(plan: PlanDetail, step: Step, isLatest: boolean) {
   const expected = expectedOf(elapsedIn(plan, step.date));
   const gap = pointScale.fromScaled(pointScale.toScaled(step.progress) - expected);
-  const latest = hasEnded(plan.status) ? 'At close' : 'Today';
+  const latest = hasEnded(plan.status) ? 'Result' : 'Today';
   const { pendingReports, ifApproved } = plan;
   const waiting = `${countOf(pendingReports, 'report')} waiting: ${formatPercent(ifApproved)} if approved`;
+  const standing = `${formatPercent(step.progress)} against an even pace of ${formatPercent(pointScale.fromScaled(expected))}`;
   return {
     when: isLatest ? latest : formatDay(step.date),
     outcome: step.date < plan.startDate ? `starts ${formatDay(plan.startDate)}` : formatGap(gap),
-    detail: dotted(
-      `${formatPercent(step.progress)} against an even pace of ${formatPercent(pointScale.fromScaled(expected))}`,
-      isLatest && pendingReports > 0 && waiting,
-    ),
+    detail: isLatest && pendingReports > 0 ? `${standing}\n${waiting}` : standing,
   };
 }
 

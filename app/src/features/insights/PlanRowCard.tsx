@@ -9,6 +9,7 @@ import { countOf, formatChange, formatNumber, formatPercent } from '@/format/num
 import { Badge } from '@/ui/Badge';
 import { PressableCard } from '@/ui/Card';
 import { Text } from '@/ui/Text';
+import { phrases } from './wording';
 
 const SILENT: Mark = { label: 'Silent', accent: 'sand' };
 
@@ -49,7 +50,7 @@ export function PlanRowCard({ plan, showForecast }: { plan: PlanRow; showForecas
       onPress={() => navigation.navigate('Plan', { id: plan.id })}
     >
       <View className="flex-row gap-2">
-        <Text variant="heading" className="flex-1">
+        <Text variant="heading" className="min-w-0 flex-1">
           {plan.title}
         </Text>
         <Badge {...mark} />
@@ -60,7 +61,7 @@ export function PlanRowCard({ plan, showForecast }: { plan: PlanRow; showForecas
         </Text>
         {' · '}
         {!week && reasons.length > 0
-          ? dotted(...reasons)
+          ? phrases(...reasons)
           : dotted(plan.departmentName, formatPeriod(plan, today))}
       </Text>
       <PaceBar

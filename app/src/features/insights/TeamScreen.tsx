@@ -22,7 +22,7 @@ function Dashboard({ team }: { team: Department }) {
   return (
     <>
       <Columns>
-        <View className="grow gap-6">
+        <View className="gap-6">
           <SummaryCard team={team} />
           <AttentionCards team={team} />
         </View>

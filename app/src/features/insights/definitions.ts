@@ -12,7 +12,7 @@ export const DEFINITIONS = {
   'At risk': 'More than 25 points behind an even pace.',
   Silent: `Unfinished, with no report for ${SILENT_DAYS} days or more.`,
   'Needs attention': 'Running plans that are behind, at risk or silent, the worst gap first.',
-  Bars: 'The fill is approved progress, the hatching waits for approval, and the tick is even pace.',
+  Bars: 'The fill is approved progress, the hatching waits for approval, and the tick is where an even pace would be today.',
   Average: 'The plans that ran in a week, each as it stood at the end of that week.',
   Work: 'The average change of the plans that also ran the week before.',
   'Plans starting or ending': 'The rest of the change, such as a fall when new plans start at 0.',

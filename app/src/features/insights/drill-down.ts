@@ -33,7 +33,7 @@ const BY_FILTER: Record<string, [string, Term] | undefined> = {
   final: ['Final scores', 'Score'],
 };
 
-function headingOf(query: PlanQuery, name: string | undefined): [string, Term] {
+function headingOf(query: PlanQuery, name: string | undefined): [string, ...Term[]] {
   const { set, pace, only, scoring, band, scorerId, indicator } = query;
   const paceLabel = pace && (PACE_MARKS[pace]?.label as Term | undefined);
   const named = BY_FILTER[only ?? scoring ?? ''];
@@ -44,11 +44,12 @@ function headingOf(query: PlanQuery, name: string | undefined): [string, Term] {
   if (scorerId) return [`Scored by ${name ?? 'one leader'}`, 'Scorers'];
   if (band !== undefined || set === 'scored') return [`Scores ${name ?? ''}`, 'Score'];
   if (set === 'results') return ['Results', 'Delivered'];
-  return [name ?? 'Running plans', indicator ? 'Indicators' : 'Progress'];
+  if (indicator) return [name ?? 'One indicator', 'Indicators'];
+  return ['Running plans', 'Progress', 'Bars'];
 }
 
 /** The title of a list of plans, and the figure that they are behind in one sentence. */
 export function describeDrillDown(query: PlanQuery, name?: string) {
-  const [title, term] = headingOf(query, name);
-  return { title, explanation: DEFINITIONS[term] };
+  const [title, ...terms] = headingOf(query, name);
+  return { title, explanation: terms.map((term) => DEFINITIONS[term]).join(' ') };
 }

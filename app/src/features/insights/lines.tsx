@@ -10,7 +10,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { PaceBar } from '@/charts/PaceBar';
 import { Sparkline } from '@/charts/Sparkline';
-import { dotted } from '@/format/labels';
+import { dotted, PACE_MARKS } from '@/format/labels';
 import {
   countOf,
   formatAmount,
@@ -22,11 +22,25 @@ import {
 import { Avatar } from '@/ui/Avatar';
 import { Text } from '@/ui/Text';
 import { useDrillDown } from './drill-down';
-import { countPeople, formatDaysAgo, formatGap, formatHours, paceAccent } from './wording';
+import {
+  countPeople,
+  formatDaysAgo,
+  formatGap,
+  formatHours,
+  formatLean,
+  paceAccent,
+  phrases,
+} from './wording';
 
 // The rows of each table, the same in its card and on its own screen.
 
 const AVATAR = 36;
+
+/** Where a row is shown. It is `inFull` on the table's own screen. */
+export interface Place {
+  teamId: string;
+  inFull?: boolean;
+}
 
 interface LineProps {
   title: string;
@@ -36,30 +50,41 @@ interface LineProps {
   picture?: ReactNode;
   value: string;
   caption?: string | null;
+  /** A third line, across the whole row. */
+  note?: string | false;
   bar?: ReactNode;
   onPress: () => void;
 }
 
-function Line({ title, detail, leading, picture, value, caption, bar, onPress }: LineProps) {
+function Line({ title, detail, leading, picture, value, caption, note, bar, onPress }: LineProps) {
   return (
     <Pressable
       role="button"
       testID="line"
-      className="min-h-11 justify-center gap-0.5 active:opacity-60"
+      className="min-h-11 justify-center gap-1 active:opacity-60"
       onPress={onPress}
     >
       <View className="flex-row items-center gap-3">
         {leading}
         <View className="flex-1">
-          <Text strong>{title}</Text>
-          <Text variant="detail">{detail}</Text>
-        </View>
-        {picture}
-        <View className="items-end">
-          <Text strong>{value}</Text>
-          {caption ? <Text variant="detail">{caption}</Text> : null}
+          <View className="flex-row gap-3">
+            <Text strong className="min-w-0 flex-1">
+              {title}
+            </Text>
+            {picture}
+            <Text strong className={picture ? 'min-w-[54px] text-right' : ''}>
+              {value}
+            </Text>
+          </View>
+          <View className="flex-row gap-3">
+            <Text variant="detail" className="min-w-0 flex-1">
+              {detail}
+            </Text>
+            {caption ? <Text variant="detail">{caption}</Text> : null}
+          </View>
         </View>
       </View>
+      {note ? <Text variant="detail">{note}</Text> : null}
       {bar}
     </Pressable>
   );
@@ -74,7 +99,7 @@ export function TeamLine({ team }: { team: TeamRow }) {
       detail={dotted(countPeople(peopleCount), countOf(running, 'plan'))}
       picture={<Sparkline values={line} />}
       value={formatPercent(average)}
-      caption={gap === null ? null : formatGap(gap)}
+      caption={pace && gap !== null ? dotted(PACE_MARKS[pace].label, formatChange(gap)) : null}
       bar={
         average !== null && (
           <PaceBar progress={average} expected={expected} accent={paceAccent(pace)} />
@@ -85,27 +110,32 @@ export function TeamLine({ team }: { team: TeamRow }) {
   );
 }
 
-export function PersonLine({ person }: { person: PersonRow }) {
+const recordOf = ({ daysSinceReport, scores: { average, count } }: PersonRow) =>
+  phrases(
+    daysSinceReport === null ? 'No report yet' : `Reported ${formatDaysAgo(daysSinceReport)}`,
+    average !== null && `score ${formatPoints(average)} over ${formatNumber(count)}`,
+  );
+
+export function PersonLine({ person, inFull }: { person: PersonRow; inFull?: boolean }) {
   const navigation = useNavigation();
-  const { id, displayName, running, average, gap, daysSinceReport, scores, inTeam } = person;
+  const { id, displayName, running, average, gap, inTeam } = person;
   return (
     <Line
       leading={<Avatar person={person} size={AVATAR} />}
       title={displayName}
       detail={dotted(
-        !inTeam && 'Has left the team',
-        running === 0 ? 'No running plan' : countOf(running, 'plan'),
-        daysSinceReport !== null && `reported ${formatDaysAgo(daysSinceReport)}`,
-        scores.average !== null && `score\u00a0${formatPoints(scores.average)}`,
+        inTeam ? person.departmentName : 'Has left the team',
+        running === 0 ? 'no running plan' : countOf(running, 'plan'),
       )}
-      value={formatPercent(average)}
+      note={inFull && recordOf(person)}
+      value={running === 0 ? '' : formatPercent(average)}
       caption={gap === null ? null : formatGap(gap)}
       onPress={() => navigation.navigate('Member', { id })}
     />
   );
 }
 
-export function IndicatorLine({ teamId, row }: { teamId: string; row: IndicatorRow }) {
+export function IndicatorLine({ teamId, row }: Place & { row: IndicatorRow }) {
   const openPlans = useDrillDown(teamId);
   const { id, name, unit, completed, target, plans, planTitle, progress, expected } = row;
   return (
@@ -123,7 +153,7 @@ export function IndicatorLine({ teamId, row }: { teamId: string; row: IndicatorR
   );
 }
 
-export function ReviewerLine({ teamId, row }: { teamId: string; row: ReviewerRow }) {
+export function ReviewerLine({ teamId, row, inFull }: Place & { row: ReviewerRow }) {
   const openPlans = useDrillDown(teamId);
   const { id, displayName, isMe, waiting, oldestHours, decided, medianHours } = row;
   return (
@@ -131,10 +161,9 @@ export function ReviewerLine({ teamId, row }: { teamId: string; row: ReviewerRow
       leading={<Avatar person={row} size={AVATAR} />}
       title={isMe ? 'You' : displayName}
       detail={
-        medianHours === null
-          ? 'None decided in 28 days'
-          : `${formatNumber(decided)} decided, typically in ${formatHours(medianHours)}`
+        medianHours === null ? 'None decided lately' : `Typically ${formatHours(medianHours)}`
       }
+      note={inFull && `${countOf(decided, 'report')} decided in 28 days`}
       value={`${formatNumber(waiting)} waiting`}
       caption={oldestHours === null ? null : `oldest ${formatHours(oldestHours)}`}
       onPress={() =>
@@ -144,21 +173,16 @@ export function ReviewerLine({ teamId, row }: { teamId: string; row: ReviewerRow
   );
 }
 
-export function ScorerLine(props: { teamId: string; period: PeriodQuery; row: ScorerRow }) {
+export function ScorerLine(props: Place & { period: PeriodQuery; row: ScorerRow }) {
   const openPlans = useDrillDown(props.teamId);
   const { id, displayName, count, median, fromTeam } = props.row;
-  const side = fromTeam > 0 ? 'above' : 'below';
   return (
     <Line
       leading={<Avatar person={props.row} size={AVATAR} />}
       title={displayName}
-      detail={dotted(
-        countOf(count, 'score'),
-        fromTeam === 0
-          ? 'level with the team'
-          : `${formatPoints(Math.abs(fromTeam))} ${side} the team`,
-      )}
-      value={formatChange(median)}
+      detail={`${countOf(count, 'score')}, ${formatLean(median)} progress`}
+      value={formatChange(fromTeam)}
+      caption="vs team"
       onPress={() => openPlans({ set: 'results', scorerId: id, ...props.period }, displayName)}
     />
   );

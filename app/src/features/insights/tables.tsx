@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { ItemOf, PagedKey } from '@/api/queries';
 import type { IconName } from '@/ui/Icon';
 import type { Term } from './definitions';
-import { IndicatorLine, ReviewerLine, TeamLine } from './lines';
+import { IndicatorLine, ReviewerLine, TeamLine, type Place } from './lines';
 
 export type TableKey = Extract<
   PagedKey,
@@ -18,7 +18,7 @@ export interface Table<Key extends TableKey> {
   question: string;
   terms: readonly Term[];
   empty: { icon: IconName; title: string; hint: string };
-  line: (row: ItemOf<Key>, teamId: string) => ReactNode;
+  line: (row: ItemOf<Key>, place: Place) => ReactNode;
 }
 
 export const TEAMS: Table<'GET /departments/:id/insights/teams'> = {
@@ -38,7 +38,7 @@ export const INDICATORS: Table<'GET /departments/:id/insights/indicators'> = {
   question: 'Which measure is weak?',
   terms: ['Indicators', 'Grouping', 'Gap', 'Bars'],
   empty: { icon: 'bar-chart-2', title: 'No data', hint: 'Indicators appear once a plan runs.' },
-  line: (row, teamId) => <IndicatorLine teamId={teamId} row={row} />,
+  line: (row, place) => <IndicatorLine {...place} row={row} />,
 };
 
 export const APPROVALS: Table<'GET /departments/:id/insights/approvals'> = {
@@ -52,5 +52,5 @@ export const APPROVALS: Table<'GET /departments/:id/insights/approvals'> = {
     title: 'Nothing is waiting',
     hint: 'No report was decided in the last 28 days either.',
   },
-  line: (row, teamId) => <ReviewerLine teamId={teamId} row={row} />,
+  line: (row, place) => <ReviewerLine {...place} row={row} />,
 };

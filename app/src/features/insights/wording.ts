@@ -1,6 +1,10 @@
 import type { Pace } from '@pacemark/domain/pace';
-import { PACE_MARKS } from '@/format/labels';
+import { dotted, PACE_MARKS } from '@/format/labels';
 import { countOf, formatPoints } from '@/format/numbers';
+
+/** As `dotted`, but a line breaks only between the parts. */
+export const phrases = (...parts: (string | false)[]) =>
+  dotted(...parts.map((part) => part && part.replaceAll(' ', '\u00a0')));
 
 export const countPeople = (count: number) => countOf(count, 'person', 'people');
 
@@ -25,4 +29,10 @@ export function formatHours(hours: number): string {
 export function formatDaysAgo(days: number): string {
   if (days <= 1) return days === 0 ? 'today' : 'yesterday';
   return `${countOf(days, 'day')} ago`;
+}
+
+/** "5.4 above", "2.0 below" or "level with", to go before what it is compared with. */
+export function formatLean(points: number): string {
+  if (points === 0) return 'level with';
+  return `${formatPoints(Math.abs(points))} ${points > 0 ? 'above' : 'below'}`;
 }

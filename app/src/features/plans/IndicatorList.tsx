@@ -11,10 +11,10 @@ function Indicator({ plan, indicator }: { plan: PlanDetail; indicator: PlanIndic
   return (
     <View className="gap-1">
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-        <Text className="shrink">
+        <Text className="min-w-0 shrink">
           <Strong>{name}</Strong> <Text variant="detail">weight {formatNumber(weight)}</Text>
         </Text>
-        <Text>
+        <Text className="min-w-0 shrink">
           <Strong>{formatNumber(completed)}</Strong> of {formatAmount(target, unit)}
         </Text>
       </View>

@@ -6,6 +6,7 @@ import { Segments } from '@/ui/Segments';
 import type { TeamRef } from '../drill-down';
 import { ExportButton } from '../ExportButton';
 import { CardLink, CardLinks, InsightCard, Nothing } from '../InsightCard';
+import { useLastAnswer } from '../last-answer';
 import { PersonLine } from '../lines';
 import { ROWS_IN_CARD } from './TableCard';
 
@@ -21,7 +22,7 @@ export function PeopleCard({ team }: { team: TeamRef }) {
   const route = 'GET /departments/:id/insights/people';
   const params = { id: team.id };
   const query = { ...VIEWS[view], limit: ROWS_IN_CARD };
-  const read = useApi(route, { params, query }, { keepPrevious: true });
+  const read = useApi(route, { params, query }, useLastAnswer());
   const withoutPlan = read.data ? ` · ${formatNumber(read.data.withoutPlan)}` : '';
   const options = [
     { value: 'behind', label: 'Worst gap' },

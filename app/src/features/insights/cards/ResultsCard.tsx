@@ -14,6 +14,7 @@ import { Columns } from '../Columns';
 import { useDrillDown, type PlanQuery, type TeamRef } from '../drill-down';
 import { ExportButton } from '../ExportButton';
 import { CardLink, Figures, InsightCard, Nothing } from '../InsightCard';
+import { useLastAnswer } from '../last-answer';
 import { PERIOD_LABELS, PeriodSheet } from './PeriodSheet';
 import { ScoreBands, Scorers, ScoreScatter } from './Scoring';
 
@@ -35,7 +36,7 @@ function Delivered({ teamId, results }: { teamId: string; results: Results }) {
     return <Nothing icon="award" title="No data" hint={`No plan ends in ${dates}.`} />;
   }
   return (
-    <View className="gap-3">
+    <View className="max-w-[480px] gap-3">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Text variant="label">{dates}</Text>
         {provisional && (
@@ -82,7 +83,7 @@ export function ResultsCard({ team }: { team: TeamRef }) {
   // It opens on the quarter that has ended, unless the team is too new to have one.
   const last = useApi(ROUTE, { params, query: { period: 'lastQuarter' } }, { enabled: !chosen });
   const query = chosen ?? { period: last.data?.plans === 0 ? 'thisQuarter' : 'lastQuarter' };
-  const read = useApi(ROUTE, { params, query }, { keepPrevious: true });
+  const read = useApi(ROUTE, { params, query }, useLastAnswer());
   const quarter = QUARTERS.find((period) => period === query.period);
   const other = query.period ? PERIOD_LABELS[query.period] : 'Custom';
   const options = [

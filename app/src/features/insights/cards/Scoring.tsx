@@ -3,14 +3,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ColumnChart } from '@/charts/ColumnChart';
+import { Legend } from '@/charts/marks';
 import { Readout } from '@/charts/Readout';
 import { ScatterChart } from '@/charts/ScatterChart';
 import { dotted } from '@/format/labels';
-import { countOf, formatChange, formatNumber, formatPercent } from '@/format/numbers';
+import { countOf, formatNumber, formatPercent } from '@/format/numbers';
 import { Strong, Text } from '@/ui/Text';
 import { useDrillDown } from '../drill-down';
 import { CardLink } from '../InsightCard';
 import { ScorerLine } from '../lines';
+import { formatLean } from '../wording';
 import { ROWS_IN_CARD } from './TableCard';
 
 interface Props {
@@ -20,7 +22,7 @@ interface Props {
 
 function Part({ title, children }: { title: string; children: ReactNode }) {
   return (
-    <View className="gap-2">
+    <View className="gap-3">
       <Text variant="label" level={3}>
         {title}
       </Text>
@@ -37,13 +39,12 @@ export function ScoreBands({ teamId, results: { bands, from, to } }: Props) {
       label,
       count: band.count,
       accent: 'violet' as const,
-      spoken: `${countOf(band.count, 'score')} from ${band.from} to ${band.to}`,
       onPress: () => openPlans({ set: 'results', from, to, band: band.from }, label),
     };
   });
   return (
     <Part title="Final scores">
-      <ColumnChart columns={columns} />
+      <ColumnChart columns={columns} counts="scores" />
     </Part>
   );
 }
@@ -59,7 +60,7 @@ export function ScoreScatter({ results: { scatter, scores } }: Pick<Props, 'resu
   if (!plan) return null;
   const outcome = ` for ${formatPercent(plan.progress)} done`;
   const detail = dotted(plan.ownerName, plan.title);
-  const sample = plans.length < scores.count ? ` Shows ${plans.length} of the scores.` : '';
+  const sample = plans.length < scores.count && `${plans.length} of the scores shown`;
   return (
     <Part title="Score against progress">
       <ScatterChart
@@ -71,9 +72,7 @@ export function ScoreScatter({ results: { scatter, scores } }: Pick<Props, 'resu
           onChange: (index) => setPlanId(plans[index]?.planId),
         }}
       />
-      <Text variant="small">
-        Above the dashed line, the score is higher than the progress.{sample}
-      </Text>
+      <Legend entries={[{ pen: 'guide', label: dotted('Score equals progress', sample) }]} />
       <Readout
         title={
           <>
@@ -95,8 +94,8 @@ export function Scorers({ teamId, results }: Props) {
     <Part title="Is scoring fair?">
       {teamMedian !== null && (
         <Text>
-          Across the team, a score is typically <Strong>{formatChange(teamMedian)}</Strong> from its
-          plan’s progress, over {countOf(teamMedianCount, 'score')}.
+          The team’s scores are typically <Strong>{formatLean(teamMedian)}</Strong> progress, over{' '}
+          {countOf(teamMedianCount, 'score')}.
         </Text>
       )}
       {scorers.slice(0, ROWS_IN_CARD).map((row) => (
@@ -108,7 +107,9 @@ export function Scorers({ teamId, results }: Props) {
         </Text>
       ) : (
         <CardLink
-          label={scorerCount > ROWS_IN_CARD ? `See all ${formatNumber(scorerCount)}` : 'See list'}
+          label={
+            scorerCount > ROWS_IN_CARD ? `See all ${formatNumber(scorerCount)}` : 'Open and export'
+          }
           onPress={() => navigation.navigate('TeamScorers', { id: teamId, from, to })}
         />
       )}

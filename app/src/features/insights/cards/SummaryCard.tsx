@@ -2,6 +2,7 @@ import type { Summary } from '@pacemark/domain/contract/insights-cards';
 import { PACES } from '@pacemark/domain/pace';
 import { useNavigation } from '@react-navigation/native';
 import { setStringAsync } from 'expo-clipboard';
+import { View } from 'react-native';
 import { useApi } from '@/api/queries';
 import { StackedBar } from '@/charts/StackedBar';
 import { PACE_MARKS } from '@/format/labels';
@@ -36,23 +37,28 @@ function Standing({ summary }: { summary: Summary }) {
     count: pace[each],
     onPress: () => openPlans({ pace: each }),
   }));
-  const isPartial = forecast !== null && forecastCount < running;
   return (
     <>
       <Figures>
         <Figure
           value={formatPercent(average)}
-          label={`over ${countOf(running, 'plan')}`}
+          label={`progress\n${countOf(running, 'plan')}`}
           onPress={() => openPlans()}
         />
-        <Figure value={formatPercent(expected)} label="even pace" onPress={() => openPlans()} />
+        <Figure
+          value={formatPercent(expected)}
+          label={'even pace\nby today'}
+          onPress={() => openPlans()}
+        />
         <Figure
           value={formatPercent(forecast)}
-          label={isPartial ? `at this pace\n${countOf(forecastCount, 'plan')}` : 'at this pace'}
+          label={`at this pace\n${countOf(forecastCount, 'plan')}`}
           onPress={() => openPlans({ only: 'forecast' })}
         />
       </Figures>
-      <StackedBar shares={shares} />
+      <View className="-mb-3">
+        <StackedBar shares={shares} />
+      </View>
     </>
   );
 }
@@ -61,7 +67,7 @@ function Loose({ summary }: { summary: Summary }) {
   const openPlans = useDrillDown(summary.teamId);
   const { waiting, silent, ifApproved, average } = summary;
   if (waiting + silent === 0) return null;
-  const outcome = ifApproved === average ? '' : `, ${formatPercent(ifApproved)} if approved`;
+  const outcome = ifApproved === average ? '' : `: ${formatPercent(ifApproved)} if approved`;
   return (
     <CardLinks>
       {waiting > 0 && (
@@ -102,10 +108,17 @@ export function SummaryCard({ team }: { team: TeamRef }) {
           {summary.running > 0 ? (
             <Standing summary={summary} />
           ) : (
-            <CardLink
-              label="Figures appear once a plan is approved. Open Plans"
-              onPress={() => navigation.navigate('Tabs', { screen: 'Plans' }, { pop: true })}
-            />
+            <>
+              <Text variant="detail">
+                Figures appear once a plan is approved and its start date has come.
+              </Text>
+              <CardLinks>
+                <CardLink
+                  label="Open Plans"
+                  onPress={() => navigation.navigate('Tabs', { screen: 'Plans' }, { pop: true })}
+                />
+              </CardLinks>
+            </>
           )}
           <Loose summary={summary} />
         </>

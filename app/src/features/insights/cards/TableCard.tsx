@@ -3,7 +3,7 @@ import type { RequestOf, ResponseOf } from '@pacemark/domain/contract/index';
 import { useNavigation } from '@react-navigation/native';
 import { Fragment, type ReactNode } from 'react';
 import { useApi, type ItemOf } from '@/api/queries';
-import { formatNumber } from '@/format/numbers';
+import { countOf, formatNumber } from '@/format/numbers';
 import { Figure } from '@/ui/Figure';
 import { useDrillDown, type TeamRef } from '../drill-down';
 import { ExportButton } from '../ExportButton';
@@ -39,7 +39,9 @@ export function TableCard<Key extends TableKey>({ team, table, totals }: Props<K
           <>
             {totals?.(page)}
             {page.items.map((row) => (
-              <Fragment key={row.id}>{table.line(row as ItemOf<Key>, team.id)}</Fragment>
+              <Fragment key={row.id}>
+                {table.line(row as ItemOf<Key>, { teamId: team.id })}
+              </Fragment>
             ))}
             {page.total > ROWS_IN_CARD && (
               <CardLinks>
@@ -66,11 +68,15 @@ function ApprovalTotals({ teamId, figures }: { teamId: string; figures: Approval
   const openWaiting = () => openPlans({ set: 'waiting' });
   return (
     <Figures>
-      <Figure value={formatNumber(figures.waiting)} label="waiting" onPress={openWaiting} />
-      <Figure value={shortHours(figures.oldestHours)} label="oldest" onPress={openWaiting} />
+      <Figure value={formatNumber(figures.waiting)} label={'waiting\nnow'} onPress={openWaiting} />
+      <Figure
+        value={shortHours(figures.oldestHours)}
+        label={'longest\nwait'}
+        onPress={openWaiting}
+      />
       <Figure
         value={figures.decided === 0 ? 'No data' : shortHours(figures.medianHours)}
-        label="to decide"
+        label={`to decide\n${countOf(figures.decided, 'report')}`}
         onPress={() => openPlans({ set: 'decided' })}
       />
     </Figures>

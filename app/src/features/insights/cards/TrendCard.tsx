@@ -8,6 +8,7 @@ import { Segments } from '@/ui/Segments';
 import type { TeamRef } from '../drill-down';
 import { ExportButton } from '../ExportButton';
 import { CardLink, CardLinks, InsightCard } from '../InsightCard';
+import { useLastAnswer } from '../last-answer';
 import { TrendChart } from './TrendChart';
 
 const RANGES = [4, 12, 26, 52].map((value) => ({ value, label: `${value} weeks` }));
@@ -30,7 +31,7 @@ export function TeamTrendCard({ team }: { team: TeamRef & { subTeamCount: number
   const [isPicking, setPicking] = useState(false);
   const route = 'GET /departments/:id/trend';
   const request = { params: { id: team.id }, query: { weeks, overlay: compared.join(',') } };
-  const read = useApi(route, request, { keepPrevious: true });
+  const read = useApi(route, request, useLastAnswer());
 
   function toggle({ id }: TeamRef) {
     if (compared.includes(id)) setCompared(compared.filter((other) => other !== id));
@@ -80,7 +81,7 @@ export function PersonTrendCard({ id, name }: { id: string; name: string }) {
     <InsightCard
       {...CARD}
       title="Weekly progress"
-      read={useApi(route, request, { keepPrevious: true })}
+      read={useApi(route, request, useLastAnswer())}
       controls={controls}
       actions={<ExportButton subject={name} rows="trend" route={route} request={request} />}
     >

@@ -4,10 +4,10 @@ import { LineChart } from '@/charts/LineChart';
 import { Legend, OVERLAY_PENS } from '@/charts/marks';
 import { Readout } from '@/charts/Readout';
 import { formatDay } from '@/format/dates';
-import { dotted } from '@/format/labels';
 import { countOf, formatChange, formatPercent } from '@/format/numbers';
 import { Strong } from '@/ui/Text';
 import { Nothing } from '../InsightCard';
+import { phrases } from '../wording';
 
 /** Labels for a chart of these Mondays, the current week last. */
 export function weekLabels(weekStarts: readonly string[]) {
@@ -24,7 +24,7 @@ function detailOf({ expected, work, mix }: TrendWeek, closed: number): string {
   const change =
     work === null || mix === null
       ? 'No plan also ran the week before'
-      : dotted(`Work ${formatChange(work)}`, `plans starting or ending\u00a0${formatChange(mix)}`);
+      : phrases(`Work ${formatChange(work)}`, `plans starting or ending ${formatChange(mix)}`);
   return closed > 0 ? `${change}\nIncludes ${countOf(closed, 'plan')} now closed` : change;
 }
 

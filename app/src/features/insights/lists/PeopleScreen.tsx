@@ -3,7 +3,7 @@ import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 import { dotted } from '@/format/labels';
-import { formatNumber, formatPercent, formatPoints } from '@/format/numbers';
+import { countOf, formatNumber, formatPercent, formatPoints } from '@/format/numbers';
 import type { WithParams } from '@/navigation/screen-table';
 import { useIsWide } from '@/theme/layout';
 import { Avatar } from '@/ui/Avatar';
@@ -27,7 +27,7 @@ const orNoData = (value: number | null, format: (value: number) => string) =>
   value === null ? 'No data' : format(value);
 
 const FIGURES: { sort: PeopleSort; label: string; cell: (row: PersonRow) => string }[] = [
-  { sort: 'running', label: 'Plans', cell: ({ running }) => formatNumber(running) },
+  { sort: 'running', label: 'Plans', cell: ({ running }) => countOf(running, 'plan') },
   { sort: 'average', label: 'Average', cell: ({ average }) => formatPercent(average) },
   { sort: 'gap', label: 'Gap', cell: ({ gap }) => orNoData(gap, formatGap) },
   {
@@ -35,19 +35,25 @@ const FIGURES: { sort: PeopleSort; label: string; cell: (row: PersonRow) => stri
     label: 'Last report',
     cell: ({ daysSinceReport }) => orNoData(daysSinceReport, formatDaysAgo),
   },
-  { sort: 'score', label: 'Score', cell: ({ scores }) => orNoData(scores.average, formatPoints) },
+  {
+    sort: 'score',
+    label: 'Score',
+    cell: ({ scores }) =>
+      orNoData(
+        scores.average,
+        (mean) => `${formatPoints(mean)} over ${formatNumber(scores.count)}`,
+      ),
+  },
 ];
 const COLUMNS = [{ sort: 'name' as const, label: 'Name' }, ...FIGURES];
 const CELL = 'w-[104px]';
 
 function WideLine({ person }: { person: PersonRow }) {
   const navigation = useNavigation();
-  const cells = FIGURES.map(({ label, cell }) => ({ label, text: cell(person) }));
   return (
     <Pressable
       role="button"
       testID="line"
-      aria-label={dotted(person.displayName, ...cells.map(({ label, text }) => `${label} ${text}`))}
       className="min-h-11 flex-row items-center active:opacity-60"
       onPress={() => navigation.navigate('Member', { id: person.id })}
     >
@@ -61,9 +67,9 @@ function WideLine({ person }: { person: PersonRow }) {
           )}
         </Text>
       </View>
-      {cells.map(({ label, text }) => (
+      {FIGURES.map(({ label, cell }) => (
         <Text key={label} variant="detail" tone="ink" className={`${CELL} text-right`}>
-          {text}
+          {cell(person)}
         </Text>
       ))}
     </Pressable>
@@ -120,7 +126,9 @@ export function PeopleScreen({ route }: WithParams<PeopleParams>) {
       question="People"
       terms={['Progress', 'Gap', 'Score']}
       empty={{ icon: 'search', title: 'Nobody fits', hint: 'Try a shorter search, or no filter.' }}
-      line={(person) => (isWide ? <WideLine person={person} /> : <PersonLine person={person} />)}
+      line={(person) =>
+        isWide ? <WideLine person={person} /> : <PersonLine inFull person={person} />
+      }
     >
       <View className="flex-row items-center gap-2">
         <View className="flex-1">

@@ -7,7 +7,8 @@ import { ListPage } from '@/ui/ListPage';
 import { EmptyState } from '@/ui/states';
 import { ExportButton } from '../ExportButton';
 import { Age, ExplainButton } from '../InsightCard';
-import { ScorerLine } from '../lines';
+import { useLastAnswer } from '../last-answer';
+import { ScorerLine, type Place } from '../lines';
 import { APPROVALS, INDICATORS, TEAMS, type Table, type TableKey } from '../tables';
 
 export const useTeamName = (id: string) =>
@@ -22,7 +23,7 @@ interface Props<Key extends ListKey> extends Pick<
   teamId: string;
   route: Key;
   query?: RequestOf<Key>['query'];
-  line: (row: ItemOf<Key>, teamId: string) => ReactNode;
+  line: (row: ItemOf<Key>, place: Place) => ReactNode;
   /** Filters, above the rows. */
   children?: ReactNode;
 }
@@ -32,7 +33,7 @@ export function TablePage<Key extends ListKey>(props: Props<Key>) {
   const { teamId, route, query = {}, rows, question, terms, empty, line, children } = props;
   const teamName = useTeamName(teamId);
   const request = { params: { id: teamId }, query } as RequestOf<Key>;
-  const read = useApiPages(route, request, { keepPrevious: true });
+  const read = useApiPages(route, request, useLastAnswer());
   return (
     <ListPage<ItemOf<Key> & { id: string }>
       title={question}
@@ -46,7 +47,7 @@ export function TablePage<Key extends ListKey>(props: Props<Key>) {
       read={read as never}
       renderItem={(row) => (
         <Card accent="well" face="bg-card px-4 py-2.5">
-          {line(row, teamId)}
+          {line(row, { teamId, inFull: true })}
         </Card>
       )}
       empty={<EmptyState {...empty} />}
