@@ -58,10 +58,7 @@ export function BottomBar(props: Props) {
             className="min-h-14 flex-1 items-center justify-center gap-1 pt-1 active:bg-well"
             {...control}
           >
-            <View>
-              <Icon name={icon} size={22} tone={isCurrent ? 'ink' : 'quiet'} />
-              {count > 0 && <Count value={count} className="absolute -top-1.5 left-4" />}
-            </View>
+            <Icon name={icon} size={22} tone={isCurrent ? 'ink' : 'quiet'} />
             <Text
               variant="small"
               strong={isCurrent}
@@ -71,6 +68,7 @@ export function BottomBar(props: Props) {
             >
               {title}
             </Text>
+            {count > 0 && <Count value={count} className="absolute left-1/2 top-1 ml-1" />}
           </Pressable>
         ))}
       </View>

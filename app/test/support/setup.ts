@@ -1,0 +1,26 @@
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: (props) =>
+    require('react').createElement('DateTimePicker', { testID: 'date-picker', ...props }),
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ decimalSeparator: '.' }],
+  getCalendars: () => [{ timeZone: 'UTC' }],
+}));
+// A list has no size here, so it would draw no rows.
+jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
