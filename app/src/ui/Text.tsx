@@ -47,7 +47,7 @@ export function Text({
   const color = TONES[tone ?? (QUIET.includes(variant) ? 'quiet' : 'ink')];
   return (
     <NativeText
-      className={`${SIZES[variant]} ${font} ${color} ${className}`}
+      className={`min-w-0 ${SIZES[variant]} ${font} ${color} ${className}`}
       // Even-width digits keep figures still as they change; in a title they look mechanical.
       style={[variant !== 'title' && variant !== 'heading' && tabular, style]}
       {...(level && { role: 'heading', 'aria-level': level })}
