@@ -29,7 +29,10 @@ export default defineConfig(
   // Imports point one way: app → domain ← api, and features → the app's shared layers.
   {
     files: ['domain/src/**'],
-    rules: forbid({ regex: '^(?!zod$|\\.{1,2}/)', message: 'domain is pure: zod only.' }),
+    rules: forbid({
+      regex: '^(?!zod$|quickselect$|\\.{1,2}/)',
+      message: 'domain is pure: nothing with I/O.',
+    }),
   },
   { files: ['api/src/**'], rules: forbid(noApp) },
   {

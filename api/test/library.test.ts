@@ -1,3 +1,4 @@
+import { limits } from '@pacemark/domain/limits';
 import { describe, expect, test } from 'vitest';
 import { foundOrganisation, planInput } from './support/company.ts';
 import { startServer } from './support/server.ts';
@@ -13,6 +14,26 @@ async function startLibrary() {
 }
 
 describe('the library', () => {
+  test('refuses a category or a template past its limit, and keeps taking known categories', async () => {
+    const { add, owner } = await startLibrary();
+    const many = (count: number, make) => Promise.all(Array.from({ length: count }, make));
+    const [first]: any[] = await many(limits.categories, (_, index) =>
+      add('A', { category: `C${index}` }),
+    );
+    const refused = await owner.send('POST', '/library', {
+      name: 'B',
+      defaultTarget: 1,
+      category: 'New',
+    });
+    expect(refused).toMatchObject({ status: 400, body: { errors: [{ field: 'category' }] } });
+    expect((await add('B', { category: 'c7' })).category).toBe('C7');
+
+    const template = { name: 'T', indicatorIds: [first.id] };
+    await many(limits.templates, () => owner.post('/templates', template));
+    const { body } = await owner.send('POST', '/templates', template);
+    expect(body.detail).toContain('at most 500');
+  });
+
   test('finds a literal substring in any letter case, accented letters included', async () => {
     const { add, names } = await startLibrary();
     await add('Études livrées', { category: 'Research' });

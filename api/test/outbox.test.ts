@@ -7,6 +7,7 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { exchange, headersFor, refusalFrom, withDeadline } from '../../app/src/api/http.ts';
 import { backOff, createSender } from '../../app/src/api/outbox/sender.ts';
 import { openShelf } from '../../app/src/api/outbox/shelf.ts';
+import { sweepAttachments } from '../src/attachments/sweeping.ts';
 import { startCompany } from './support/company.ts';
 import { uploadRequest } from './support/uploads.ts';
 
@@ -211,7 +212,7 @@ test('after a 401 the items wait, still queued, for the next sign-in', async () 
 });
 
 test('a photo that the server cleared away while its report waited is uploaded again', async () => {
-  const { startApp, report, ivo, plan, signIn, setNow } = await setUp();
+  const { startApp, report, ivo, plan, signIn, setNow, services } = await setUp();
   const cutOff = Promise.withResolvers<void>();
   const app = startApp({
     step: (name, work) => (name === 'post' ? (cutOff.resolve(), forever()) : work()),
@@ -222,7 +223,7 @@ test('a photo that the server cleared away while its report waited is uploaded a
 
   setNow('2027-06-01T12:00:00Z');
   const again = await signIn(ivo.email);
-  await again.post(...(await uploadRequest('Any upload starts the sweep')));
+  await sweepAttachments(services);
   await startApp({ token: again.token }).replay();
   const [{ attachments }] = (await again.get(`/plans/${plan.id}/reports`)).items;
   expect(await again.get(attachments[0].url)).toBe('site');

@@ -39,10 +39,11 @@ export function audienceOf(
   );
 }
 
-export function isInAudience(org: Directory, person: Person, audience: Audience): boolean {
-  if (!person.active) return false;
-  return audience === 'all' || org.principalsOf(person).some((id) => audience.includes(id));
-}
+export const namesAny = (audience: Audience, principals: readonly string[]) =>
+  audience === 'all' || principals.some((id) => audience.includes(id));
+
+export const isInAudience = (org: Directory, person: Person, audience: Audience) =>
+  person.active && namesAny(audience, org.principalsOf(person));
 
 /** Whether someone who sees the plan also sees its score's value, comment and reply. */
 export function seesScore(

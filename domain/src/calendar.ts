@@ -7,7 +7,7 @@ export const DAY_MS = 24 * HOUR_MS;
 const MOST_REMEMBERED = 10_000;
 
 /** Parsing and printing dates is slow, and every row of a list asks about the same few days. */
-function remembering<Input, Output>(convert: (input: Input) => Output) {
+export function remembering<Input, Output>(convert: (input: Input) => Output) {
   const known = new Map<Input, Output>();
   return (input: Input): Output => {
     let output = known.get(input);

@@ -1,3 +1,4 @@
+import { sumOf } from './decimal.ts';
 import type { Permission, Role, RoleMatrix } from './permissions.ts';
 import { unknown } from './refusal.ts';
 
@@ -48,6 +49,8 @@ export class Directory implements OrganisationFacts {
   private readonly children: Map<string | null, Team[]>;
   private readonly members: Map<string | null, Person[]>;
   private readonly led: Map<string | null, Team[]>;
+  private readonly lines = new Map<string, readonly Team[]>();
+  private readonly subtrees = new Map<string, readonly Team[]>();
 
   constructor(facts: OrganisationFacts, matrix: RoleMatrix, people: Person[], teams: Team[]) {
     this.id = facts.id;
@@ -92,15 +95,30 @@ export class Directory implements OrganisationFacts {
   }
 
   /** The team, then each team above it, the root last. */
-  lineOf(teamId: string): Team[] {
-    const team = this.team(teamId);
-    return team.parentId === null ? [team] : [team, ...this.lineOf(team.parentId)];
+  lineOf(teamId: string): readonly Team[] {
+    let line = this.lines.get(teamId);
+    if (!line) {
+      const team = this.team(teamId);
+      line = team.parentId === null ? [team] : [team, ...this.lineOf(team.parentId)];
+      this.lines.set(team.id, line);
+    }
+    return line;
   }
 
   /** The team and all below it, each before its own sub-teams. */
-  subtreeOf(teamId: string): Team[] {
-    const below = this.childrenOf(teamId).flatMap((child) => this.subtreeOf(child.id));
-    return [this.team(teamId), ...below];
+  subtreeOf(teamId: string): readonly Team[] {
+    let subtree = this.subtrees.get(teamId);
+    if (!subtree) {
+      const team = this.team(teamId);
+      subtree = [team, ...this.childrenOf(teamId).flatMap((child) => this.subtreeOf(child.id))];
+      this.subtrees.set(team.id, subtree);
+    }
+    return subtree;
+  }
+
+  /** How many active people belong to the team or to one below it. */
+  peopleUnder(teamId: string): number {
+    return sumOf(this.subtreeOf(teamId), ({ id }) => this.membersOf(id).length);
   }
 
   has(person: Person, permission: Permission): boolean {

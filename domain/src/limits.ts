@@ -15,6 +15,9 @@ export const limits = {
   attendees: 500,
   treeDepth: 12,
   teams: 5000,
+  categories: 200,
+  templates: 500,
+  fileName: 255,
   pageSize: 200,
   /** Targets and amounts stay below this. */
   amount: 1e12,

@@ -81,8 +81,8 @@ const RULES: Record<
     untimely: 'it cannot be submitted',
   },
   withdraw: {
-    who: (org, person, plan) => person.id === plan.submittedBy || owner(org, person, plan),
-    forbidden: 'Only its owner or whoever submitted it can withdraw a plan.',
+    who: (_org, person, plan) => person.id === plan.submittedBy,
+    forbidden: 'Only whoever submitted it can withdraw a plan.',
     when: ['pending'],
     untimely: 'it cannot be withdrawn',
   },

@@ -32,6 +32,22 @@ export const approverOf = (org: Directory, plan: RoutedPlan, reporterId?: string
 
 export const scorerOf = (org: Directory, plan: RoutedPlan) => deciderOf(org, plan, 'score.give');
 
+/** All that the rule above reads of the organisation, for any plan of this team. */
+const routeFrom = (org: Directory, teamId: string) =>
+  JSON.stringify([
+    org.ownerId,
+    org.lineOf(teamId).map(({ leaderId }) => {
+      const leader = org.person(leaderId);
+      return [leaderId, org.has(leader, 'plan.approve'), org.has(leader, 'score.give')];
+    }),
+  ]);
+
+/** The teams whose plans may be decided or scored by someone else after a change. */
+export const reroutedTeams = (before: Directory, after: Directory) =>
+  [...after.teams.keys()].filter(
+    (id) => before.teams.has(id) && routeFrom(before, id) !== routeFrom(after, id),
+  );
+
 /** Who is asked to admit an applicant: the owner, and the leader of the team that invited them. */
 export function admittersOf(org: Directory, teamId: string | null): string[] {
   const leader = teamId === null ? null : org.person(org.team(teamId).leaderId);

@@ -50,6 +50,7 @@ export const removeFile = (services: Services, id: string) =>
 
 /** Removes what a killed server left half received. */
 export async function removePartialFiles(services: Services): Promise<void> {
+  await mkdir(incomingOf(services), { recursive: true });
   for (const name of await readdir(incomingOf(services))) {
     const path = join(incomingOf(services), name);
     // An upload that is under way can finish between the listing and this.

@@ -1,4 +1,3 @@
-import { HOUR_MS } from '@pacemark/domain/calendar';
 import type { Services } from '../core/services.ts';
 import { KEY_LIFE_MS } from '../http/idempotency.ts';
 import { removeFile, removePartialFiles } from './files.ts';
@@ -6,13 +5,9 @@ import { removeFile, removePartialFiles } from './files.ts';
 /** As long as its upload's Idempotency-Key, so that a repeat never names a file that has gone. */
 const LOOSE_LIFE_MS = KEY_LIFE_MS;
 
-const sweptAt = new WeakMap<Services, number>();
-
-/** Frees the disk of removed files and of uploads that were never attached, at most hourly. */
+/** Frees the disk of removed files and of uploads that were never attached. */
 export async function sweepAttachments(services: Services): Promise<void> {
   const now = services.clock.now();
-  if (now - (sweptAt.get(services) ?? -Infinity) < HOUR_MS) return;
-  sweptAt.set(services, now);
   const unwanted = await services.store.db
     .deleteFrom('attachments')
     .where('planId', 'is', null)

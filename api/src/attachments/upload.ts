@@ -5,10 +5,8 @@ import type { FastifyRequest } from 'fastify';
 import { newId } from '../core/ids.ts';
 import type { Services } from '../core/services.ts';
 import type { StreamingHandler } from '../http/handlers.ts';
-import { logFailure } from '../http/problems.ts';
 import { toAttachment } from './attachment-store.ts';
 import { removeFile, storeFile } from './files.ts';
-import { sweepAttachments } from './sweeping.ts';
 
 const MEDIA_TYPE = /^[\w.+-]{1,127}\/[\w.+-]{1,127}$/;
 const FIELD_LIMITS = { fields: 10, fieldSize: 2048 };
@@ -70,8 +68,7 @@ export const upload: StreamingHandler<'POST /attachments'> = {
       },
       async finish() {
         // A commit whose answer was lost can have gone through, and its row then needs the file.
-        if (!mayBeStored) return removeFile(services, id);
-        await sweepAttachments(services).catch((error) => logFailure(request.log, error));
+        if (!mayBeStored) await removeFile(services, id);
       },
     };
   },

@@ -9,6 +9,8 @@ export interface Change {
   audience: Audience;
   /** People whose own plans, to-dos or membership it concerns. They are told first. */
   personal: readonly string[];
+  /** The team whose figures it changes. */
+  teamId?: string;
   /** Hashes of tokens that are no longer good. */
   endedSessions?: readonly string[];
 }

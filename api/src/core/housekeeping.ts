@@ -1,8 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { HOUR_MS } from '@pacemark/domain/calendar';
+import { sweepAttachments } from '../attachments/sweeping.ts';
 import { SESSION_IDLE_MS } from '../auth/sessions.ts';
 import { CODE_LIFE_MS } from '../auth/sign-in.ts';
 import { KEY_LIFE_MS } from '../http/idempotency.ts';
+import { preloadPlans } from '../insights/plan-mirror.ts';
 import { settleAllOrganisations } from './deadlines.ts';
 import type { Services } from './services.ts';
 
@@ -35,7 +37,12 @@ export function startHousekeeping(services: Services, onError: (error: unknown) 
       await sleep(everyMs, undefined, { signal }).catch(() => undefined);
     }
   }
-  const chores = [repeat(settleAllOrganisations, SETTLE_EVERY_MS), repeat(forgetExpired, HOUR_MS)];
+  const chores = [
+    repeat(settleAllOrganisations, SETTLE_EVERY_MS),
+    repeat(forgetExpired, HOUR_MS),
+    repeat(sweepAttachments, HOUR_MS),
+    preloadPlans(services, signal).catch(onError),
+  ];
   return async () => {
     stopping.abort();
     await Promise.all(chores);

@@ -1,27 +1,24 @@
-import { addDays, dateOfDay, DAY_MS } from '@pacemark/domain/calendar';
-import { LRUCache } from 'lru-cache';
+import { dateOfDay, DAY_MS, dayNumber, remembering } from '@pacemark/domain/calendar';
 import { DateTime, IANAZone } from 'luxon';
 
 export const isTimeZone = (zone: string) => IANAZone.isValidZone(zone);
 
 // Zone look-ups are slow, and the same few days are asked for on every request.
-const dayStarts = new LRUCache<string, number>({ max: 20_000 });
+const dayStartsIn = remembering((zone: string) =>
+  remembering((day: number) =>
+    DateTime.fromISO(dateOfDay(day), { zone }).startOf('day').toMillis(),
+  ),
+);
 
 /** The first instant of the date in the zone. */
-export function startOfDay(zone: string, date: string): number {
-  const key = `${zone} ${date}`;
-  let start = dayStarts.get(key);
-  if (start === undefined) {
-    start = DateTime.fromISO(date, { zone }).startOf('day').toMillis();
-    dayStarts.set(key, start);
-  }
-  return start;
+export const startOfDay = (zone: string, date: string) => dayStartsIn(zone)(dayNumber(date));
+
+/** The zone's day at an instant, counted from 1970. It is within one of the day in UTC. */
+export function dayAt(zone: string, instant: number): number {
+  const startOf = dayStartsIn(zone);
+  const utcDay = Math.floor(instant / DAY_MS);
+  if (instant < startOf(utcDay)) return utcDay - 1;
+  return instant < startOf(utcDay + 1) ? utcDay : utcDay + 1;
 }
 
-/** The zone's date at an instant. It is within a day of the date in UTC. */
-export function dateAt(zone: string, instant: number): string {
-  const utcDate = dateOfDay(Math.floor(instant / DAY_MS));
-  if (instant < startOfDay(zone, utcDate)) return addDays(utcDate, -1);
-  const next = addDays(utcDate, 1);
-  return instant < startOfDay(zone, next) ? utcDate : next;
-}
+export const dateAt = (zone: string, instant: number) => dateOfDay(dayAt(zone, instant));

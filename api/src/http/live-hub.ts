@@ -1,6 +1,6 @@
 import { isInAudience } from '@pacemark/domain/audience';
 import { LIVE_SIGNED_OUT, type LiveMessage } from '@pacemark/domain/contract/live';
-import type { Directory } from '@pacemark/domain/directory';
+import type { Directory, Person } from '@pacemark/domain/directory';
 import type { WebSocket } from 'ws';
 import { endedAmong } from '../auth/sessions.ts';
 import type { Change } from '../core/changes.ts';
@@ -9,6 +9,8 @@ import type { Services } from '../core/services.ts';
 /** Onlookers are told at most this often, however busy the organisation is. */
 const BROADCAST_EVERY_MS = 100;
 const MOST_IDS = 50;
+/** How long onlookers take to read lists and figures again: this for each, and at least the second. */
+const CATCH_UP_MS = { each: 20, least: 800 };
 const SERVICE_RESTART = 1012;
 
 interface Listener {
@@ -17,13 +19,26 @@ interface Listener {
   tokenHash: string;
 }
 
-function encode(type: LiveMessage['type'], ids: string[], personal: boolean): string {
-  const distinct = [...new Set(ids)];
-  const message: LiveMessage = { type, ids: distinct.length > MOST_IDS ? [] : distinct, personal };
-  return JSON.stringify(message);
+const encode = (message: LiveMessage) => JSON.stringify(message);
+const READY = encode({ type: 'ready', ids: [], personal: true, withinMs: 0 });
+const PERSONAL = encode({ type: 'changed', ids: [], personal: true, withinMs: 0 });
+
+function newsOf(changes: Change[], withinMs: number): string | null {
+  if (changes.length === 0) return null;
+  const ids = [...new Set(changes.flatMap((change) => change.ids))];
+  return encode({
+    type: 'changed',
+    ids: ids.length > MOST_IDS ? [] : ids,
+    personal: false,
+    withinMs,
+  });
 }
-const READY = encode('ready', [], true);
-const PERSONAL = encode('changed', [], true);
+
+/** Those who have manager figures that the change alters. */
+function overseersOf(org: Directory, { teamId = '' }: Change): string[] {
+  if (!org.teams.has(teamId)) return [];
+  return [org.ownerId, ...org.lineOf(teamId).map((team) => team.leaderId)];
+}
 
 /** Tells each connected person of the changes that they may see, and of no others. */
 export class LiveHub {
@@ -124,26 +139,27 @@ export class LiveHub {
   }
 
   private tellAudiences(org: Directory, changes: Change[]): void {
-    const open = changes.filter(({ audience }) => audience === 'all');
-    const limited = changes.filter(({ audience }) => audience !== 'all');
-    // Most people see only what everyone does, and so share one message.
-    const messageOf = (seen: Change[]) =>
-      seen.length > 0 &&
-      encode(
-        'changed',
-        seen.flatMap((change) => change.ids),
-        false,
-      );
-    const common = messageOf(open);
-    const named = new Set(limited.flatMap(({ audience }) => audience));
-    for (const [userId, own] of this.listeners) {
+    const present = [...this.listeners].flatMap(([userId, own]) => {
       const person = org.people.get(userId);
-      if (!person?.active) continue;
+      return person?.active ? [{ person, own }] : [];
+    });
+    const spreadMs = Math.max(present.length * CATCH_UP_MS.each, CATCH_UP_MS.least);
+    const open = changes.filter(({ audience }) => audience === 'all');
+    // Most people see only what everyone does, and so share one message.
+    const common = newsOf(open, spreadMs);
+    const named = new Set(changes.flatMap(({ audience }) => (audience === 'all' ? [] : audience)));
+    const overseers = new Set(changes.flatMap((change) => overseersOf(org, change)));
+
+    function newsFor(person: Person): string | null {
       const isNamed = named.size > 0 && org.principalsOf(person).some((id) => named.has(id));
-      const message = isNamed
-        ? messageOf(changes.filter(({ audience }) => isInAudience(org, person, audience)))
-        : common;
-      if (message) for (const { socket } of own) socket.send(message);
+      if (!isNamed && !overseers.has(person.id)) return common;
+      const seen = changes.filter(({ audience }) => isInAudience(org, person, audience));
+      const isTheirs = seen.some((change) => overseersOf(org, change).includes(person.id));
+      return newsOf(seen, isTheirs ? CATCH_UP_MS.least : spreadMs);
+    }
+    for (const { person, own } of present) {
+      const news = newsFor(person);
+      if (news) for (const { socket } of own) socket.send(news);
     }
   }
 }

@@ -8,7 +8,7 @@ import { runningAmong } from '@pacemark/domain/insights/running';
 import type { Context } from '../core/context.ts';
 import { inBatches } from '../db/batches.ts';
 import { paceCell } from './plan-rows.ts';
-import { plansOfTeam } from './seen-plans.ts';
+import { provisionalPlansOf } from './seen-plans.ts';
 import { answerWith, type Columns } from './table.ts';
 
 const COLUMNS: Columns<IndicatorRow> = {
@@ -40,7 +40,8 @@ async function libraryNames({ db }: Context, groups: IndicatorGroup[]) {
 }
 
 export async function listIndicators(ctx: Context, team: Team, query: TableQuery) {
-  const entries = groupIndicators(runningAmong(await plansOfTeam(ctx, team), dayNumber(ctx.today)));
+  const plans = await provisionalPlansOf(ctx, team);
+  const entries = groupIndicators(runningAmong(plans, dayNumber(ctx.today)));
   const names = await libraryNames(ctx, entries);
   const toRow = ({ indicator: { libraryId, name, unit }, ...group }: IndicatorGroup) => ({
     id: group.id,

@@ -2,11 +2,11 @@ import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { DAY_MS } from '@pacemark/domain/calendar';
 import { DECISION_WINDOW_MS } from '@pacemark/domain/insights/approvals';
 import type { CountedPlan } from '@pacemark/domain/insights/counted-plan';
+import { TeamPlans } from '@pacemark/domain/insights/team-plans';
 import { LRUCache } from 'lru-cache';
-import type { OrgContext } from '../core/context.ts';
 import type { Services } from '../core/services.ts';
-import { inBatches } from '../db/batches.ts';
-import { loadCountedPlans } from './load-counted-plans.ts';
+import { toCountedPlan } from './counted-plans.ts';
+import { PLANS_PER_READ, selectRevisedPlans, type MirrorContext } from './revised-plans.ts';
 
 /** Past this, the teams that were read longest ago are dropped, and loaded again when asked for. */
 const MOST_PLANS_KEPT = 100_000;
@@ -14,7 +14,8 @@ const MOST_PLANS_KEPT = 100_000;
 /** One team's own approved plans, as of one revision or later. */
 class TeamMirror {
   readonly teamId: string;
-  readonly plans = new Map<string, CountedPlan>();
+  readonly byId = new Map<string, CountedPlan>();
+  plans = new TeamPlans([]);
   revision = 0;
   /** Decisions from before this were not loaded. */
   decidedAfter = -Infinity;
@@ -25,31 +26,26 @@ class TeamMirror {
   }
 
   /** Loads run one at a time, so that an older read never replaces a newer one. */
-  async catchUp(ctx: OrgContext, revision: number): Promise<void> {
+  async catchUp(ctx: MirrorContext, revision: number): Promise<void> {
     while (this.revision < revision) {
       this.loading ??= this.load(ctx, revision).finally(() => (this.loading = null));
       await this.loading;
     }
   }
 
-  private async load({ db, org, now, services }: OrgContext, revision: number): Promise<void> {
-    const revised = await db
-      .selectFrom('planRevisions')
-      .select('planId')
-      .where('teamId', '=', this.teamId)
-      .where('revision', '>', this.revision)
-      .execute();
-    const decidedAfter = now - DECISION_WINDOW_MS - DAY_MS;
+  private async load(ctx: MirrorContext, revision: number): Promise<void> {
+    const decidedAfter = ctx.now - DECISION_WINDOW_MS - DAY_MS;
     this.decidedAfter = Math.max(this.decidedAfter, decidedAfter);
-    await inBatches(revised, async (batch) => {
-      const ids = batch.map(({ planId }) => planId);
-      const plans = await services.store.snapshot((snapshot) =>
-        loadCountedPlans(snapshot, ids, { timeZone: org.timeZone, decidedAfter }),
-      );
-      for (const plan of plans) this.plans.set(plan.id, plan);
+    const query = { teamId: this.teamId, afterRevision: this.revision, afterId: '', decidedAfter };
+    for (;;) {
+      const rows = await selectRevisedPlans(ctx, query);
+      for (const row of rows) this.byId.set(row.id, toCountedPlan(ctx.org, row));
       // SQLite answers on this thread, and a first load can be long.
-      await letOthersRun();
-    });
+      if (rows.length > 1) await letOthersRun();
+      if (rows.length < PLANS_PER_READ) break;
+      query.afterId = rows.at(-1)?.id ?? '';
+    }
+    this.plans = new TeamPlans([...this.byId.values()]);
     this.revision = revision;
   }
 }
@@ -70,8 +66,8 @@ function mirrorsOf(services: Services) {
  * answer. Every call asks the database for the teams' revisions and first reads again whatever any
  * server has changed, so nothing is ever stale.
  */
-export async function mirroredPlans(ctx: OrgContext, teamIds: readonly string[]) {
-  const byTeam = new Map<string, ReadonlyMap<string, CountedPlan>>();
+export async function mirroredPlans(ctx: MirrorContext, teamIds: readonly string[]) {
+  const byTeam = new Map<string, TeamPlans>();
   if (teamIds.length === 0) return byTeam;
   const mirrors = mirrorsOf(ctx.services);
   const revisions = await ctx.db
@@ -90,9 +86,26 @@ export async function mirroredPlans(ctx: OrgContext, teamIds: readonly string[])
       await mirror.catchUp(ctx, revision);
       // The cache takes a new size only with a new entry.
       mirrors.delete(teamId);
-      mirrors.set(teamId, mirror, { size: mirror.plans.size + 1 });
+      mirrors.set(teamId, mirror, { size: mirror.byId.size + 1 });
     }
     byTeam.set(teamId, mirror.plans);
   }
   return byTeam;
+}
+
+/** Loads plans ahead, so that after a start nobody's first look waits for them. */
+export async function preloadPlans(services: Services, stopped: AbortSignal): Promise<void> {
+  const { store, clock, directories } = services;
+  const { db } = store;
+  const organisations = await db
+    .selectFrom('organisations')
+    .select(['id', 'directoryVersion'])
+    .execute();
+  for (const { id, directoryVersion } of organisations) {
+    const org = await directories.at(id, directoryVersion);
+    for (const teamId of org.teams.keys()) {
+      if (stopped.aborted || mirrorsOf(services).calculatedSize > MOST_PLANS_KEPT / 2) return;
+      await mirroredPlans({ services, db, org, now: clock.now() }, [teamId]);
+    }
+  }
 }

@@ -2,6 +2,7 @@ import { dayNumber, isoInstant } from '@pacemark/domain/calendar';
 import type { PlanRow } from '@pacemark/domain/contract/insights-fields';
 import { amountScale, pointScale } from '@pacemark/domain/decimal';
 import type { CountedPlan } from '@pacemark/domain/insights/counted-plan';
+import type { Ranking } from '@pacemark/domain/insights/ranking';
 import { asRunning, forecastFor, weakestOf } from '@pacemark/domain/insights/running';
 import { points } from '@pacemark/domain/insights/statistics';
 import { daysLeftOf, reasonsFor } from '@pacemark/domain/insights/wording';
@@ -104,7 +105,7 @@ export const RESULT_COLUMNS: Columns<PlanRow> = {
 export const planTable = (
   ctx: Context,
   name: string,
-  entries: readonly CountedPlan[],
+  entries: Ranking<CountedPlan>,
   columns: Columns<PlanRow>,
 ): Table<CountedPlan, PlanRow> => ({
   name: `${name} ${ctx.today}`,

@@ -8,29 +8,32 @@ import {
   tallyOf,
   worstGapFirst,
 } from '@pacemark/domain/insights/running';
+import { ranked } from '@pacemark/domain/insights/ranking';
 import { meanOf } from '@pacemark/domain/insights/statistics';
+import { provisionalOf } from '@pacemark/domain/insights/team-plans';
 import { tellSummary } from '@pacemark/domain/insights/wording';
 import { sumOf } from '@pacemark/domain/decimal';
 import type { Context } from '../core/context.ts';
 import { toPlanRow } from './plan-rows.ts';
-import { allOf, plansByTeam, type PlansByTeam } from './seen-plans.ts';
-import { peopleCountOf, rankSubTeams } from './teams.ts';
+import { loadPlansUnder, type PlansUnder } from './seen-plans.ts';
+import { rankSubTeams } from './teams.ts';
 
 const TEAMS_ON_HOME = 3;
 
-function widestGapOf(ctx: Context, team: Team, byTeam: PlansByTeam): Summary['widestGap'] {
-  const [worst, rival] = rankSubTeams(ctx, team, byTeam);
+function widestGapOf(ctx: Context, team: Team, plansUnder: PlansUnder): Summary['widestGap'] {
+  const [worst, rival] = rankSubTeams(ctx, team, plansUnder);
   if (!worst || !rival || worst.gap === null || rival.gap === null || worst.gap >= 0) return null;
   return { id: worst.team.id, name: worst.team.name, gap: worst.gap };
 }
 
 export async function summarise(ctx: Context, team: Team): Promise<Summary> {
-  const byTeam = await plansByTeam(ctx, [team]);
-  const plans = allOf(byTeam);
+  const plansUnder = await loadPlansUnder(ctx, [team]);
+  const plans = provisionalOf(plansUnder(team));
   const running = runningAmong(plans, dayNumber(ctx.today));
   const { pace: overallPace, ...standing } = tallyOf(running).standing();
   const forecasts = running.map(forecastFor).filter((forecast) => forecast !== null);
-  const inNeed = running.filter(needsAttention).sort(worstGapFirst);
+  const inNeed = running.filter(needsAttention);
+  const [mostUrgent] = ranked(inNeed, worstGapFirst).slice(0, 1);
   const waiting = plans.filter((plan) => plan.waiting.length > 0).flatMap((plan) => plan.waiting);
   const pace = { done: 0, onTrack: 0, behind: 0, atRisk: 0 };
   for (const each of running) pace[each.pace] += 1;
@@ -38,7 +41,7 @@ export async function summarise(ctx: Context, team: Team): Promise<Summary> {
   const figures = {
     teamId: team.id,
     teamName: team.name,
-    peopleCount: peopleCountOf(ctx, team),
+    peopleCount: ctx.org.peopleUnder(team.id),
     ...standing,
     overallPace,
     forecast: meanOf(forecasts, (forecast) => forecast),
@@ -46,12 +49,12 @@ export async function summarise(ctx: Context, team: Team): Promise<Summary> {
     ifApproved: meanOf(running, ({ plan }) => plan.ifApproved),
     silent: inNeed.filter(({ silent }) => silent).length,
     needAttention: inNeed.length,
-    mostUrgent: inNeed[0] ? toPlanRow(ctx, inNeed[0].plan) : null,
+    mostUrgent: mostUrgent ? toPlanRow(ctx, mostUrgent.plan) : null,
     pace,
     pendingReports: sumOf(running, ({ plan }) => plan.waiting.length),
     waiting: waiting.length,
     waitingForMe: waiting.filter(({ reviewerId }) => reviewerId === ctx.viewer.id).length,
-    widestGap: widestGapOf(ctx, team, byTeam),
+    widestGap: widestGapOf(ctx, team, plansUnder),
   };
   return { ...figures, ...tellSummary(figures, ctx.today) };
 }
@@ -62,7 +65,7 @@ export async function summariseForHome(ctx: Context) {
   const led = viewer.id === org.ownerId ? [org.root] : org.teamsLedBy(viewer.id);
   const topmost = led
     .filter(({ parentId }) => parentId === null || !org.oversees(viewer, parentId))
-    .sort((a, b) => peopleCountOf(ctx, b) - peopleCountOf(ctx, a))
+    .sort((a, b) => org.peopleUnder(b.id) - org.peopleUnder(a.id))
     .slice(0, TEAMS_ON_HOME);
   return { items: await Promise.all(topmost.map((team) => summarise(ctx, team))) };
 }

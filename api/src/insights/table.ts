@@ -1,6 +1,7 @@
 import { Readable } from 'node:stream';
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { TableQuery } from '@pacemark/domain/contract/insights-fields';
+import type { Ranking } from '@pacemark/domain/insights/ranking';
 import { invalid } from '@pacemark/domain/refusal';
 import { stringify } from 'csv-stringify/sync';
 import { Download } from '../http/handlers.ts';
@@ -15,7 +16,7 @@ export type Columns<Row> = Record<string, (row: Row) => Cell>;
 export interface Table<Entry, Row> {
   /** The start of the file's name. */
   name: string;
-  entries: readonly Entry[];
+  entries: Ranking<Entry>;
   toRow: (entry: Entry) => Row;
   columns: Columns<Row>;
 }
@@ -33,8 +34,9 @@ const toLines = (records: Cell[][], bom = false) =>
 async function* linesOf<Entry, Row>({ entries, toRow, columns }: Table<Entry, Row>) {
   yield toLines([Object.keys(columns)], true);
   const cells = Object.values(columns);
+  const all = entries.slice(0, entries.length);
   for (let start = 0; start < entries.length; start += ROWS_PER_CHUNK) {
-    const rows = entries.slice(start, start + ROWS_PER_CHUNK).map((entry) => toRow(entry));
+    const rows = all.slice(start, start + ROWS_PER_CHUNK).map((entry) => toRow(entry));
     yield toLines(rows.map((row) => cells.map((cellOf) => cellOf(row))));
     await letOthersRun();
   }

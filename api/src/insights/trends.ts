@@ -4,29 +4,49 @@ import type { PlanRow } from '@pacemark/domain/contract/insights-fields';
 import type { Trend, TrendWeek } from '@pacemark/domain/contract/insights-trends';
 import { pointScale } from '@pacemark/domain/decimal';
 import { weekOfDay, type CountedPlan } from '@pacemark/domain/insights/counted-plan';
+import { runningByGap } from '@pacemark/domain/insights/drill-down';
+import { ranked } from '@pacemark/domain/insights/ranking';
 import { runningAmong, tallyOf, worstGapFirst } from '@pacemark/domain/insights/running';
 import { points } from '@pacemark/domain/insights/statistics';
+import { allOf, provisionalOf, trendTallyOf } from '@pacemark/domain/insights/team-plans';
 import { TrendTally, valuesInWeek, type WeekValue } from '@pacemark/domain/insights/trend';
-import { hasEnded } from '@pacemark/domain/plan-rules';
+
 import { nameOf, type Context } from '../core/context.ts';
 import { NAMING_COLUMNS, planTable, RUNNING_COLUMNS, toPlanRow } from './plan-rows.ts';
-import { plansOfPerson, plansOfTeam } from './seen-plans.ts';
+import { plansOfPerson, plansUnder } from './seen-plans.ts';
 import { answerWith, toCsv, type Columns } from './table.ts';
 
 /** Whose trend it is: a team's or, with an `ownerId`, one person's. */
 interface Subject {
   name: string;
-  plans: readonly CountedPlan[];
   ownerId?: string;
+  /** Those that count in any week. */
+  plans: () => readonly CountedPlan[];
+  /** At least those that are active now. */
+  activePlans: () => readonly CountedPlan[];
+  weeks: (count: number) => TrendWeek[];
 }
 
 export async function teamSubject(ctx: Context, id: string): Promise<Subject> {
   const team = ctx.org.team(id);
-  return { name: team.name, plans: await plansOfTeam(ctx, team) };
+  const seen = await plansUnder(ctx, team);
+  return {
+    name: team.name,
+    plans: () => allOf(seen),
+    activePlans: () => provisionalOf(seen),
+    weeks: (count) => trendTallyOf(seen, count, dayNumber(ctx.today)).weeks(),
+  };
 }
 
-export async function personSubject(ctx: Context, id: string): Promise<Subject> {
-  return { name: nameOf(ctx, id), plans: await plansOfPerson(ctx, id), ownerId: id };
+export async function personSubject(ctx: Context, ownerId: string): Promise<Subject> {
+  const plans = await plansOfPerson(ctx, ownerId);
+  return {
+    name: nameOf(ctx, ownerId),
+    ownerId,
+    plans: () => plans,
+    activePlans: () => plans.filter((plan) => plan.ownerId === ownerId),
+    weeks: (count) => new TrendTally(count, dayNumber(ctx.today), ownerId).addPlans(plans).weeks(),
+  };
 }
 
 const TREND_COLUMNS: Columns<TrendWeek> = {
@@ -45,29 +65,18 @@ const WEEK_COLUMNS: Columns<PlanRow> = {
   Change: (row) => row.week?.change,
 };
 
-const weeksOf = ({ today }: Context, { plans, ownerId }: Subject, weeks: number) =>
-  new TrendTally(weeks, dayNumber(today), ownerId).addPlans(plans).weeks();
-
-function runningNow({ today }: Context, { plans, ownerId }: Subject) {
-  const owned = ownerId ? plans.filter((plan) => plan.ownerId === ownerId) : plans;
-  return runningAmong(owned, dayNumber(today));
-}
-
 function describeTrend(ctx: Context, subject: Subject, weeks: number): Trend {
   const today = dayNumber(ctx.today);
-  const ended = subject.plans.filter((plan) => hasEnded(plan.status));
-  const thisWeek = { week: weekOfDay(today), today, ownerId: subject.ownerId };
-  return {
-    items: weeksOf(ctx, subject, weeks),
-    closedThisWeek: valuesInWeek(ended, thisWeek).length,
-    now: tallyOf(runningNow(ctx, subject)).standing(),
-  };
+  const items = subject.weeks(weeks);
+  const now = tallyOf(runningAmong(subject.activePlans(), today)).standing();
+  // Every running plan counts in the current week, so the rest of that week's have closed.
+  return { items, closedThisWeek: Math.max((items.at(-1)?.plans ?? 0) - now.running, 0), now };
 }
 
 const exportTrend = (ctx: Context, subject: Subject, weeks: number) =>
   toCsv({
     name: `${subject.name} trend ${ctx.today}`,
-    entries: weeksOf(ctx, subject, weeks),
+    entries: subject.weeks(weeks),
     toRow: (week) => week,
     columns: TREND_COLUMNS,
   });
@@ -81,7 +90,7 @@ export async function teamTrend(
   const overlays = [];
   for (const id of new Set(overlay?.split(','))) {
     const other = await teamSubject(ctx, id);
-    overlays.push({ id, name: other.name, items: weeksOf(ctx, other, weeks) });
+    overlays.push({ id, name: other.name, items: other.weeks(weeks) });
   }
   return { ...describeTrend(ctx, subject, weeks), overlays };
 }
@@ -100,15 +109,15 @@ export function listWeekPlans(
   query: InputOf<'GET /departments/:id/trend/plans'>['query'],
 ) {
   if (query.week === undefined) {
-    const running = runningNow(ctx, subject).sort(worstGapFirst);
-    const plans = running.map(({ plan }) => plan);
+    const plans = runningByGap(subject.activePlans(), dayNumber(ctx.today));
     return answerWith(planTable(ctx, `${subject.name} plans`, plans, RUNNING_COLUMNS), query);
   }
-  const entries = valuesInWeek(subject.plans, {
+  const values = valuesInWeek(subject.plans(), {
     week: weekOfDay(dayNumber(query.week)),
     today: dayNumber(ctx.today),
     ownerId: subject.ownerId,
-  }).sort(worstGapFirst);
+  });
+  const entries = ranked(values, worstGapFirst);
   const toRow = ({ plan, progress, expected, change }: WeekValue): PlanRow => ({
     ...toPlanRow(ctx, plan),
     week: {

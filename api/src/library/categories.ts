@@ -1,4 +1,4 @@
-import { MAX_CATEGORIES } from '@pacemark/domain/contract/library';
+import { limits } from '@pacemark/domain/limits';
 import { invalid } from '@pacemark/domain/refusal';
 import { searchable } from '@pacemark/domain/search';
 import type { Context } from '../core/context.ts';
@@ -27,8 +27,8 @@ export async function categoryToStore(ctx: Context, indicatorId: string, typed: 
   if (typed === '') return typed;
   const others = await loadCategories(ctx, { exceptId: indicatorId });
   const known = spellingAmong(others, typed);
-  if (!known && others.length >= MAX_CATEGORIES) {
-    throw invalid('category', `The library has at most ${MAX_CATEGORIES} categories.`);
+  if (!known && others.length >= limits.categories) {
+    throw invalid('category', `The library has at most ${limits.categories} categories.`);
   }
   return known ?? typed;
 }

@@ -1,10 +1,10 @@
 import type { InputOf } from '@pacemark/domain/contract/index';
 import {
-  MAX_TEMPLATES,
   type LibraryIndicator,
   type PlanTemplate,
   type TemplateInput,
 } from '@pacemark/domain/contract/library';
+import { limits } from '@pacemark/domain/limits';
 import { invalid, unknown } from '@pacemark/domain/refusal';
 import { searchable } from '@pacemark/domain/search';
 import { announceToAll, requirePermission, type Context } from '../core/context.ts';
@@ -84,8 +84,8 @@ async function saveTemplate(ctx: Context, input: TemplateInput, earlier?: PlanTe
 export async function addTemplate(ctx: Context, input: TemplateInput) {
   const template = await saveTemplate(ctx, input);
   const all = await templatesOf(ctx).clearSelect().select('id').execute();
-  if (all.length > MAX_TEMPLATES) {
-    throw invalid('name', `An organisation has at most ${MAX_TEMPLATES} templates.`);
+  if (all.length > limits.templates) {
+    throw invalid('name', `An organisation has at most ${limits.templates} templates.`);
   }
   return template;
 }

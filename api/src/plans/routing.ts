@@ -7,14 +7,14 @@ import { flag, fromJson } from '../db/tables.ts';
 import { OPEN } from '../todos/todo-store.ts';
 import { markRevised } from './revisions.ts';
 
-/** Every plan of the organisation, or a few hundred at most by id. */
-type Scope = 'all' | readonly string[];
+/** A few hundred plans at most by id, or all plans of as many teams. */
+interface Scope {
+  by: 'id' | 'departmentId';
+  ids: readonly string[];
+}
 
-async function loadRouted({ db, org }: OrgContext, scope: Scope) {
-  const inScope =
-    scope === 'all'
-      ? sql<SqlBool>`plans."orgId" = ${org.id}`
-      : sql<SqlBool>`plans.id in (${sql.join(scope)})`;
+async function loadRouted({ db }: OrgContext, { by, ids }: Scope) {
+  const inScope = sql<SqlBool>`${sql.id('plans', by)} in (${sql.join(ids)})`;
   const plans = await db
     .selectFrom('plans')
     .select(['id', 'status', 'ownerId', 'createdBy', 'departmentId', 'approvedBy', 'rejectedBy'])
@@ -71,7 +71,7 @@ async function storeAudience({ db }: OrgContext, planId: string, from: string[],
  * Works out again who decides, who scores and who sees each plan, moves open to-dos to match, and
  * stores what differs. Plans given by id are announced to their audience, old and new.
  */
-export async function routePlans(ctx: OrgContext, scope: Scope): Promise<void> {
+async function route(ctx: OrgContext, scope: Scope): Promise<void> {
   const { db, org } = ctx;
   const revised = [];
   for (const { plan, todos, listed } of await loadRouted(ctx, scope)) {
@@ -90,7 +90,7 @@ export async function routePlans(ctx: OrgContext, scope: Scope): Promise<void> {
     const visibleUserIds = fromJson(plan.visibleUserIds);
     const audience = audienceOf(org, { ...plan, visibleDeptIds, visibleUserIds }, reviewerIds);
     const hasNewAudience = await storeAudience(ctx, plan.id, listed, audience);
-    if (scope !== 'all' || hasMovedTodo || hasNewAudience) revised.push(plan);
+    if (scope.by === 'id' || hasMovedTodo || hasNewAudience) revised.push(plan);
 
     const approverId = approverOf(org, plan);
     const scorerId = scorerOf(org, plan);
@@ -107,11 +107,23 @@ export async function routePlans(ctx: OrgContext, scope: Scope): Promise<void> {
         .execute();
     }
 
-    if (scope !== 'all') {
+    if (scope.by === 'id') {
       const told = plan.isPublic || audience === 'all' ? 'all' : [...listed, ...audience];
       const personal = plan.status === 'closed' ? [plan.ownerId, scorerId] : [plan.ownerId];
-      ctx.changes.push({ orgId: org.id, ids: [plan.id], audience: told, personal });
+      ctx.changes.push({
+        orgId: org.id,
+        ids: [plan.id],
+        audience: told,
+        personal,
+        teamId: plan.departmentId,
+      });
     }
   }
   await markRevised(ctx, revised);
 }
+
+export const routePlans = (ctx: OrgContext, ids: readonly string[]) =>
+  route(ctx, { by: 'id', ids });
+
+export const routeTeams = (ctx: OrgContext, ids: readonly string[]) =>
+  route(ctx, { by: 'departmentId', ids });

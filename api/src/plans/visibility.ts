@@ -44,8 +44,14 @@ export async function loadAudience(
 /** Tells those who see the plan now that it, or something of it, has changed. */
 export async function announcePlan(
   ctx: OrgContext,
-  plan: Pick<PlanRow, 'id' | 'isPublic' | 'ownerId'>,
+  plan: Pick<PlanRow, 'id' | 'isPublic' | 'ownerId' | 'departmentId'>,
 ): Promise<void> {
   const audience = await loadAudience(ctx, plan);
-  ctx.changes.push({ orgId: ctx.org.id, ids: [plan.id], audience, personal: [plan.ownerId] });
+  ctx.changes.push({
+    orgId: ctx.org.id,
+    ids: [plan.id],
+    audience,
+    personal: [plan.ownerId],
+    teamId: plan.departmentId,
+  });
 }

@@ -1,17 +1,12 @@
 import { isInAudience } from '@pacemark/domain/audience';
 import type { InputOf } from '@pacemark/domain/contract/index';
 import type { Department, User } from '@pacemark/domain/contract/teams';
-import { sumOf } from '@pacemark/domain/decimal';
+
 import type { Person, Team } from '@pacemark/domain/directory';
-import { searchable } from '@pacemark/domain/search';
+import { matching } from '@pacemark/domain/search';
 import { actorOf, type Context } from '../core/context.ts';
 import { mapPage, pageThrough } from '../core/paging.ts';
 import { loadAudience, loadVisiblePlan } from '../plans/visibility.ts';
-
-function matcher(query = ''): (name: string) => boolean {
-  const wanted = searchable(query);
-  return (name) => wanted === '' || searchable(name).includes(wanted);
-}
 
 function actionsOn({ org, viewer }: Context, team: Team): Department['actions'] {
   const isOwner = viewer.id === org.ownerId;
@@ -34,7 +29,7 @@ export function toDepartment(ctx: Context, team: Team): Department {
     memberIds: org.membersOf(team.id).map((person) => person.id),
     leader: actorOf(ctx, team.leaderId),
     path: above.map(({ id, name }) => ({ id, name })),
-    peopleCount: sumOf(org.subtreeOf(team.id), ({ id }) => org.membersOf(id).length),
+    peopleCount: org.peopleUnder(team.id),
     subTeamCount: org.childrenOf(team.id).length,
     actions: actionsOn(ctx, team),
   };
@@ -45,10 +40,10 @@ export function listDepartments(ctx: Context, query: InputOf<'GET /departments'>
   const teams = query.parentId
     ? org.childrenOf(org.team(query.parentId).id)
     : org.subtreeOf(org.root.id);
-  const matches = matcher(query.q);
+  const matches = matching(query.q);
   const inReach = (team: Team) =>
     !query.reach || viewer.id === org.ownerId || org.canManage(viewer, team.id);
-  const page = pageThrough(teams, query, (team) => matches(team.name) && inReach(team));
+  const page = pageThrough(teams, query, (team) => matches(team) && inReach(team));
   return mapPage(page, (team) => toDepartment(ctx, team));
 }
 
@@ -72,14 +67,14 @@ export async function listUsers(ctx: Context, query: InputOf<'GET /users'>['quer
   const audience = query.seesPlanId
     ? await loadAudience(ctx, await loadVisiblePlan(ctx, query.seesPlanId))
     : null;
-  const matches = matcher(query.q);
+  const matches = matching(query.q);
   const page = pageThrough(
-    org.people.values(),
+    teamId && query.status === 'active' ? org.membersOf(teamId) : org.people.values(),
     query,
     (person) =>
       (!teamId || person.departmentId === teamId) &&
       (query.status === 'any' || person.active === (query.status === 'active')) &&
-      matches(person.displayName) &&
+      matches(person) &&
       (!query.reach || org.canPlanIn(viewer, person.departmentId)) &&
       (!audience || isInAudience(org, person, audience)),
   );

@@ -78,12 +78,13 @@ test('a plan’s department is its owner’s at submission', async () => {
   expect((await ivo.get(`/plans/${id}`)).departmentId).toBe(support.id);
 });
 
-test('a pending plan can be withdrawn, and a draft deleted; an active one neither', async () => {
+test('a pending plan can be withdrawn by its sender, and a draft deleted; an active one neither', async () => {
   const { activePlan, lead, ivo } = await startCompany();
   const { id } = await lead.post('/plans', planInput(ivo.id));
   await lead.post(`/plans/${id}/submit`);
   const todo = await todoFor(lead, id);
   expect(await lead.status('DELETE', `/plans/${id}`)).toBe(409);
+  expect(await ivo.status('POST', `/plans/${id}/withdraw`)).toBe(403);
   expect((await lead.post(`/plans/${id}/withdraw`)).status).toBe('draft');
   expect(await lead.status('POST', `/todos/${todo.id}/approve`)).toBe(409);
   await lead.delete(`/plans/${id}`);

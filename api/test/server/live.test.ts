@@ -31,9 +31,21 @@ test('only those who may see a plan are told of it', async () => {
   expect(told(outsiders)).toEqual(new Set([open.id]));
   expect(told(owners)).toEqual(new Set([open.id]));
   expect(told(strangers)).toEqual(new Set([foreign.id]));
-  const personal = { type: 'changed', ids: [], personal: true };
+  const personal = { type: 'changed', ids: [], personal: true, withinMs: 0 };
   expect(ivos.messages).toContainEqual(personal);
   expect(maras.messages).not.toContainEqual(personal);
+});
+
+test('in a crowd, onlookers get longer to catch up, and the leaders above the plan do not', async () => {
+  const { app, admit, ivo, mara, head, otherLead, activePlan } = await startCompany();
+  const origin = await listen(app);
+  const plan = await activePlan();
+  for (let index = 0; index < 47; index++) await watch(origin, await admit(`crowd${index}`));
+  const watching = await Promise.all([head, mara, otherLead].map((one) => watch(origin, one)));
+  await ivo.post('/comments', { refId: plan.id, text: 'On it' });
+  for (const live of watching) await untilTold(live, plan.id);
+  const withinMs = (live) => live.messages.find(({ ids }) => ids.includes(plan.id)).withinMs;
+  expect(watching.map(withinMs)).toEqual([800, 1000, 1000]);
 });
 
 test('signing out closes that token’s socket, and deactivation all of a person’s', async () => {

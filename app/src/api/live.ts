@@ -1,11 +1,10 @@
+import { CatchUp } from '@pacemark/domain/catch-up';
 import { LIVE_SIGNED_OUT, type LiveMessage } from '@pacemark/domain/contract/live';
 import { checkConnection } from './connection';
 import { queryClient, refreshAll } from './query-client';
 
 const FIRST_RETRY_MS = 500;
 const LONGEST_RETRY_MS = 15_000;
-/** Onlookers catch up within this long, at random, so that they do not all ask at once. */
-const CATCH_UP_MS = 800;
 
 /**
  * Keeps a socket open and reads again what it says has changed. `onPersonal` is called when that
@@ -19,19 +18,16 @@ export function followLiveUpdates(
   let socket: WebSocket;
   let retryMs = FIRST_RETRY_MS;
   let retry: ReturnType<typeof setTimeout> | undefined;
-  let catchUp: ReturnType<typeof setTimeout> | undefined;
+  const catchUp = new CatchUp(() => void refreshAll());
 
-  function onMessage({ type, ids, personal }: LiveMessage): void {
+  function onMessage({ type, ids, personal, withinMs }: LiveMessage): void {
     if (type === 'ready') retryMs = FIRST_RETRY_MS;
     if (personal || type === 'ready') onPersonal?.();
     if (personal) return void refreshAll();
     void queryClient.invalidateQueries({
       predicate: ({ queryHash }) => ids.some((id) => queryHash.includes(id)),
     });
-    catchUp ??= setTimeout(() => {
-      catchUp = undefined;
-      void refreshAll();
-    }, Math.random() * CATCH_UP_MS);
+    catchUp.within(withinMs);
   }
 
   function connect(): void {
@@ -50,7 +46,7 @@ export function followLiveUpdates(
   connect();
   return () => {
     clearTimeout(retry);
-    clearTimeout(catchUp);
+    catchUp.cancel();
     socket.onclose = null;
     socket.close();
   };

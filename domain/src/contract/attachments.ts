@@ -6,7 +6,7 @@ import type { RouteTable } from './route.ts';
 
 export const ATTACHMENT_MEGABYTES = limits.attachmentBytes / 2 ** 20;
 
-export const fileName = requiredText(255, 'Give the file a name.');
+export const fileName = requiredText(limits.fileName, 'Give the file a name.');
 
 /** The kinds of picture that every platform draws, and that cannot hold a script. */
 export const isPicture = (mime: string) => /^image\/(png|jpeg|gif|webp)$/.test(mime);

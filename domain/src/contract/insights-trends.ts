@@ -17,10 +17,16 @@ import type { RouteTable } from './route.ts';
 // The figures that every member may read.
 
 export const MOST_OVERLAYS = 6;
-const WEEKS = 'Ask for 1 to 104 weeks.';
+export const MOST_TREND_WEEKS = 104;
+const WEEKS = `Ask for 1 to ${MOST_TREND_WEEKS} weeks.`;
 
 const trendQuery = z.object({
-  weeks: z.coerce.number<number>(WEEKS).int(WEEKS).min(1, WEEKS).max(104, WEEKS).default(12),
+  weeks: z.coerce
+    .number<number>(WEEKS)
+    .int(WEEKS)
+    .min(1, WEEKS)
+    .max(MOST_TREND_WEEKS, WEEKS)
+    .default(12),
   format,
 });
 

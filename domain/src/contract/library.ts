@@ -14,9 +14,6 @@ import {
 } from './fields.ts';
 import type { RouteTable } from './route.ts';
 
-export const MAX_CATEGORIES = 200;
-export const MAX_TEMPLATES = 500;
-
 export const libraryInput = z.object({
   name: requiredText(limits.name, 'Enter the indicator’s name.'),
   unit: optionalText(limits.unit).optional(),

@@ -9,6 +9,11 @@ export interface LiveMessage {
   ids: string[];
   /** Whether it concerns this person's own plans, to-dos or membership. */
   personal: boolean;
+  /**
+   * Read the named records at once, and anything else at a random moment within this long. It
+   * grows with the number of onlookers, so that they never all ask together.
+   */
+  withinMs: number;
 }
 
 /** The close code for a token that is, or has become, invalid. */

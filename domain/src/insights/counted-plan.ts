@@ -72,4 +72,4 @@ export interface CountedPlan extends Period {
 
 /** Breaks ties, so that the pages of a sorted list never overlap. */
 export const compareIds = (first: { id: string }, second: { id: string }) =>
-  first.id < second.id ? -1 : 1;
+  first.id < second.id ? -1 : Number(first.id !== second.id);

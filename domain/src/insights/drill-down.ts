@@ -2,6 +2,7 @@ import { dateOfDay } from '../calendar.ts';
 import type { DrillDown } from '../contract/insights.ts';
 import { isRecent } from './approvals.ts';
 import { compareIds, type CountedPlan, type WaitingReport } from './counted-plan.ts';
+import { mapRanking, ranked, type Ranking } from './ranking.ts';
 import {
   bandOf,
   endingIn,
@@ -22,6 +23,7 @@ import {
   worstGapFirst,
   type RunningPlan,
 } from './running.ts';
+import { allOf, provisionalOf, type SeenPlans } from './team-plans.ts';
 
 interface Moment {
   today: number;
@@ -61,45 +63,56 @@ function testsOf(query: DrillDown, today: number): Test[] {
   return tests;
 }
 
-/** The plans that have any wait, the longest first. */
-function byLongestWait(plans: CountedPlan[], waitsOf: (plan: CountedPlan) => number[]) {
+const planOf = ({ plan }: { plan: CountedPlan }) => plan;
+
+/** The plans that have any wait, the longest first. `waitOf` gives `null` for one to leave out. */
+function byLongestWait<Report>(
+  plans: readonly CountedPlan[],
+  reportsOf: (plan: CountedPlan) => readonly Report[],
+  waitOf: (report: Report) => number | null,
+) {
   const found = [];
   for (const plan of plans) {
-    const waits = waitsOf(plan);
-    if (waits.length > 0) found.push({ plan, longest: Math.max(...waits) });
+    let longest = -Infinity;
+    for (const report of reportsOf(plan)) longest = Math.max(longest, waitOf(report) ?? longest);
+    if (longest > -Infinity) found.push({ plan, longest });
   }
-  found.sort((a, b) => b.longest - a.longest || compareIds(a.plan, b.plan));
-  return found.map(({ plan }) => plan);
+  const ranking = ranked(found, (a, b) => b.longest - a.longest || compareIds(a.plan, b.plan));
+  return mapRanking(ranking, planOf);
 }
+
+export const runningByGap = (plans: readonly CountedPlan[], today: number) =>
+  mapRanking(ranked(runningAmong(plans, today), worstGapFirst), planOf);
 
 /** The plans behind a figure, in the order that their list is shown in. */
 export function plansBehind(
-  counted: readonly CountedPlan[],
+  teams: readonly SeenPlans[],
   query: DrillDown,
   { today, now }: Moment,
-): CountedPlan[] {
-  const tests = testsOf(query, today);
-  const plans = counted.filter((plan) => tests.every((test) => test(plan)));
+): Ranking<CountedPlan> {
+  const counted = ['running', 'waiting'].includes(query.set) ? provisionalOf(teams) : allOf(teams);
+  const plans = testsOf(query, today).reduce((kept, test) => kept.filter(test), counted);
   const isWanted = ({ reviewerId }: WaitingReport) =>
     query.reviewerId === undefined || reviewerId === query.reviewerId;
   switch (query.set) {
     case 'running':
-      return runningAmong(plans, today)
-        .sort(worstGapFirst)
-        .map(({ plan }) => plan);
+      return runningByGap(plans, today);
     case 'waiting':
-      return byLongestWait(plans, ({ waiting }) =>
-        waiting.filter(isWanted).map(({ sentAt }) => now - sentAt),
+      return byLongestWait(
+        plans,
+        ({ waiting }) => waiting,
+        (report) => (isWanted(report) ? now - report.sentAt : null),
       );
     case 'decided':
-      return byLongestWait(plans, ({ decisions }) =>
-        decisions
-          .filter((decision) => isWanted(decision) && isRecent(decision, now))
-          .map(({ sentAt, decidedAt }) => decidedAt - sentAt),
+      return byLongestWait(
+        plans,
+        ({ decisions }) => decisions,
+        (report) =>
+          isWanted(report) && isRecent(report, now) ? report.decidedAt - report.sentAt : null,
       );
     case 'results':
-      return endingIn(plans, resultPeriodOf(query, dateOfDay(today))).sort(lowestProgressFirst);
+      return ranked(endingIn(plans, resultPeriodOf(query, dateOfDay(today))), lowestProgressFirst);
     case 'scored':
-      return plans.filter(hasFinalScore).sort(latestToEndFirst);
+      return ranked<CountedPlan>(plans.filter(hasFinalScore), latestToEndFirst);
   }
 }

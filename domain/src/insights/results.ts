@@ -1,6 +1,6 @@
-import { periodOf, type Period, type PeriodUnit } from '../calendar.ts';
+import { dayNumber, periodOf, type Period, type PeriodUnit } from '../calendar.ts';
 import type { PeriodQuery, ResultPeriod } from '../contract/insights-fields.ts';
-import { pointScale } from '../decimal.ts';
+import { meanPoints, pointScale, sumOf } from '../decimal.ts';
 import { FULL_PROGRESS } from '../progress.ts';
 import { invalid } from '../refusal.ts';
 import { compareIds, type CountedPlan, type SentScore } from './counted-plan.ts';
@@ -38,14 +38,18 @@ export function resultPeriodOf({ period, from, to }: PeriodQuery, today: string)
   return { startDate: from, endDate: to };
 }
 
-export const endingIn = (plans: readonly CountedPlan[], { startDate, endDate }: Period) =>
-  plans.filter((plan) => plan.endDate >= startDate && plan.endDate <= endDate);
+const endDayOf = (plan: CountedPlan) => plan.startDay + plan.days - 1;
+
+export function endingIn(plans: readonly CountedPlan[], { startDate, endDate }: Period) {
+  const [first, last] = [dayNumber(startDate), dayNumber(endDate)];
+  return plans.filter((plan) => endDayOf(plan) >= first && endDayOf(plan) <= last);
+}
 
 export const hasReached = (plan: CountedPlan) => plan.progress === FULL_PROGRESS;
 export const isProvisional = (plan: CountedPlan) =>
   plan.status === 'active' || plan.waiting.length > 0;
 
-export type ScoredPlan = CountedPlan & { score: SentScore };
+type ScoredPlan = CountedPlan & { score: SentScore };
 export const hasFinalScore = (plan: CountedPlan): plan is ScoredPlan =>
   plan.score?.status === 'final';
 export const isSelfScored = ({ score, ownerId }: ScoredPlan) => score.leaderId === ownerId;
@@ -53,40 +57,88 @@ export const scoringOf = (plan: CountedPlan) => plan.score?.status ?? 'unscored'
 
 export const bandOf = (value: number) => SCORE_BANDS.find(({ to }) => value <= to);
 
-export function finalScoresOf(plans: readonly CountedPlan[]) {
-  const scored = plans.filter(hasFinalScore);
-  const average = meanOf(scored, ({ score }) => pointScale.toScaled(score.value));
-  return { count: scored.length, average };
+/** A final score beside its plan's progress. Small, since a year's figures go over many thousands. */
+export interface Mark {
+  id: string;
+  plan: CountedPlan;
+  progress: number;
+  value: number;
+  /** `null` if it was self-scored. */
+  scorerId: string | null;
 }
+
+export function marksOf(plans: readonly CountedPlan[]): Mark[] {
+  const marks: Mark[] = [];
+  for (const plan of plans) {
+    if (!hasFinalScore(plan)) continue;
+    const { id, progress, score } = plan;
+    const scorerId = isSelfScored(plan) ? null : score.leaderId;
+    marks.push({ id, plan, progress, value: score.value, scorerId });
+  }
+  return marks;
+}
+
+export const meanScoreOf = (marks: readonly Mark[]) => ({
+  count: marks.length,
+  average: meanOf(marks, ({ value }) => pointScale.toScaled(value)),
+});
+
+export function outcomeOf(plans: readonly CountedPlan[]) {
+  const scoring = { unscored: 0, sent: 0, final: 0 };
+  let [progress, reached, provisional] = [0, 0, false];
+  for (const plan of plans) {
+    scoring[scoringOf(plan)] += 1;
+    progress += plan.progress;
+    reached += Number(hasReached(plan));
+    provisional ||= isProvisional(plan);
+  }
+  const average = meanPoints(progress, plans.length);
+  const reachedShare = meanPoints(reached * FULL_PROGRESS, plans.length);
+  return { plans: plans.length, average, reached, reachedShare, provisional, scoring };
+}
+
+export const countBands = (marks: readonly Mark[]) =>
+  SCORE_BANDS.map(({ from, to }) => ({
+    from,
+    to,
+    count: sumOf(marks, ({ value }) => Number(value >= from && value <= to)),
+  }));
 
 export const lowestProgressFirst = (first: CountedPlan, second: CountedPlan) =>
   first.progress - second.progress || compareIds(first, second);
 
 export const latestToEndFirst = (first: CountedPlan, second: CountedPlan) =>
-  second.startDay + second.days - (first.startDay + first.days) || compareIds(second, first);
+  endDayOf(second) - endDayOf(first) || compareIds(second, first);
 
 /** All the plans, or as many as a chart can show, at even steps from the lowest to the highest. */
-export function scatterOf(scored: readonly ScoredPlan[]): ScoredPlan[] {
-  const sorted = [...scored].sort(
-    (a, b) => a.progress - b.progress || a.score.value - b.score.value || compareIds(a, b),
-  );
-  if (sorted.length <= MOST_SCATTER_POINTS) return sorted;
-  const step = (sorted.length - 1) / (MOST_SCATTER_POINTS - 1);
-  return Array.from(
-    { length: MOST_SCATTER_POINTS },
-    (_, index) => sorted[Math.round(index * step)] as ScoredPlan,
-  );
+export function scatterOf(marks: readonly Mark[]): Mark[] {
+  const count = Math.min(marks.length, MOST_SCATTER_POINTS);
+  const step = (marks.length - 1) / Math.max(count - 1, 1);
+  // The marks at one spot are sorted only if one of them is shown.
+  const spots = new Map<number, Mark[]>();
+  for (const mark of marks) addToGroup(spots, mark.progress * 1000 + mark.value, mark);
+  const shown: Mark[] = [];
+  let passed = 0;
+  const nextPlace = () =>
+    shown.length < count ? Math.round(shown.length * step) - passed : Infinity;
+  for (const spot of Int32Array.from(spots.keys()).sort()) {
+    const here = spots.get(spot) ?? [];
+    if (nextPlace() < here.length) here.sort(compareIds);
+    while (nextPlace() < here.length) shown.push(here[nextPlace()] as Mark);
+    passed += here.length;
+  }
+  return shown;
 }
 
 /** Medians of score − progress: the team's, and each scorer's, the furthest from it first. */
-export function compareScorers(scored: readonly ScoredPlan[]) {
+export function compareScorers(marks: readonly Mark[]) {
   const all: number[] = [];
   const byScorer = new Map<string, number[]>();
-  for (const plan of scored) {
-    if (isSelfScored(plan)) continue;
-    const difference = pointScale.toScaled(plan.score.value) - plan.progress;
+  for (const { scorerId, value, progress } of marks) {
+    if (scorerId === null) continue;
+    const difference = pointScale.toScaled(value) - progress;
     all.push(difference);
-    addToGroup(byScorer, plan.score.leaderId, difference);
+    addToGroup(byScorer, scorerId, difference);
   }
   const teamMedian = medianOf(all);
   const scorers = [...byScorer]

@@ -71,7 +71,13 @@ export class Tally {
   progress = 0;
   expected = 0;
 
-  addTally({ plans, progress, expected }: Pick<Tally, 'plans' | 'progress' | 'expected'>): void {
+  add({ plan, expected }: RunningPlan): void {
+    this.plans += 1;
+    this.progress += plan.progress;
+    this.expected += expected;
+  }
+
+  addTally({ plans, progress, expected }: Tally): void {
     this.plans += plans;
     this.progress += progress;
     this.expected += expected;
@@ -95,7 +101,6 @@ export class Tally {
 
 export function tallyOf(plans: readonly RunningPlan[]): Tally {
   const tally = new Tally();
-  for (const { plan, expected } of plans)
-    tally.addTally({ plans: 1, progress: plan.progress, expected });
+  for (const running of plans) tally.add(running);
   return tally;
 }

@@ -1,3 +1,4 @@
+import quickselect from 'quickselect';
 import { divideRounded, meanPoints, pointScale, sumOf } from '../decimal.ts';
 
 /** Tenths as the points that are shown. */
@@ -7,12 +8,15 @@ export const points = (tenths: number | null) =>
 export const meanOf = <T>(items: readonly T[], tenthsOf: (item: T) => number) =>
   meanPoints(sumOf(items, tenthsOf), items.length);
 
-/** The median of integers, divided by `unit` and rounded once. */
-export function medianOf(values: readonly number[], unit = 1): number | null {
-  const sorted = Float64Array.from(values).sort();
-  const lower = sorted[Math.ceil(sorted.length / 2) - 1];
-  const upper = sorted[Math.floor(sorted.length / 2)];
-  return lower === undefined || upper === undefined ? null : divideRounded(lower + upper, 2 * unit);
+/** The median of integers, divided by `unit` and rounded once. It reorders `values`. */
+export function medianOf(values: number[], unit = 1): number | null {
+  if (values.length === 0) return null;
+  const middle = Math.floor(values.length / 2);
+  quickselect(values, middle);
+  const upper = values[middle] ?? 0;
+  const lower =
+    values.length % 2 === 1 ? upper : values.slice(0, middle).reduce((a, b) => Math.max(a, b));
+  return divideRounded(lower + upper, 2 * unit);
 }
 
 /** Orders figures by `direction`, and leaves those with no data last either way. */
@@ -21,7 +25,7 @@ export function compareFigures(first: number | null, second: number | null, dire
   return (first - second) * direction;
 }
 
-export function addToGroup<Item>(groups: Map<string, Item[]>, key: string, item: Item): void {
+export function addToGroup<Key, Item>(groups: Map<Key, Item[]>, key: Key, item: Item): void {
   const group = groups.get(key);
   if (group) group.push(item);
   else groups.set(key, [item]);

@@ -91,28 +91,39 @@ export function valuesInWeek(
   return values;
 }
 
-const SUMS = ['plans', 'progress', 'expected', 'continuing', 'change'] as const;
-type WeekSums = Record<(typeof SUMS)[number], number>;
+interface WeekSums {
+  plans: number;
+  progress: number;
+  expected: number;
+  /** The plans that also counted the week before, and their change since. */
+  continuing: number;
+  change: number;
+}
 
 const mean = (sum: number, count: number) => (count === 0 ? null : divideRounded(sum, count));
 
 /** Weekly sums over plans for the latest weeks, and for the one before, to compare the oldest with. */
 export class TrendTally {
   private readonly window: Window;
-  private readonly sums: WeekSums[];
+  /** The current week first, and only as far back as has been needed. */
+  private readonly sums: WeekSums[] = [];
 
   constructor(weeks: number, today: number, ownerId?: string) {
     const lastWeek = weekOfDay(today);
     this.window = { firstWeek: lastWeek - weeks, lastWeek, today, ownerId };
-    this.sums = [];
-    while (this.sums.length <= weeks) {
+  }
+
+  private sumsOf(week: number): WeekSums {
+    const weeksAgo = this.window.lastWeek - week;
+    while (this.sums.length <= weeksAgo) {
       this.sums.push({ plans: 0, progress: 0, expected: 0, continuing: 0, change: 0 });
     }
+    return this.sums[weeksAgo] as WeekSums;
   }
 
   addPlans(plans: readonly CountedPlan[]): this {
     visitWeeks(plans, this.window, (week, { progress, expected, change }) => {
-      const sums = this.sums[week - this.window.firstWeek] as WeekSums;
+      const sums = this.sumsOf(week);
       sums.plans += 1;
       sums.progress += progress;
       sums.expected += expected;
@@ -123,26 +134,33 @@ export class TrendTally {
     return this;
   }
 
-  /** `other` covers the same weeks. */
+  /** `other` is of the same day, and goes at least as far back. */
   addTally(other: TrendTally): void {
-    this.sums.forEach((sums, index) => {
-      for (const name of SUMS) sums[name] += other.sums[index]?.[name] ?? 0;
-    });
-  }
-
-  averages(): (number | null)[] {
-    return this.sums.slice(1).map((sums) => points(mean(sums.progress, sums.plans)));
+    const { firstWeek, lastWeek } = this.window;
+    const oldest = Math.max(firstWeek, lastWeek - other.sums.length + 1);
+    for (let week = lastWeek; week >= oldest; week--) {
+      const sums = this.sumsOf(week);
+      const added = other.sumsOf(week);
+      sums.plans += added.plans;
+      sums.progress += added.progress;
+      sums.expected += added.expected;
+      sums.continuing += added.continuing;
+      sums.change += added.change;
+    }
   }
 
   weeks(): TrendWeek[] {
-    return this.sums.slice(1).map((sums, index) => {
-      const before = this.sums[index] as WeekSums;
+    const { firstWeek, lastWeek } = this.window;
+    return Array.from({ length: lastWeek - firstWeek }, (_, index) => {
+      const week = firstWeek + index + 1;
+      const sums = this.sumsOf(week);
+      const before = this.sumsOf(week - 1);
       const average = mean(sums.progress, sums.plans);
       const averageBefore = mean(before.progress, before.plans);
       const work = mean(sums.change, sums.continuing);
       const isSplit = work !== null && average !== null && averageBefore !== null;
       return {
-        weekStart: dateOfDay(mondayOf(this.window.firstWeek + index + 1)),
+        weekStart: dateOfDay(mondayOf(week)),
         plans: sums.plans,
         average: points(average),
         expected: points(mean(sums.expected, sums.plans)),
