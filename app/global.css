@@ -1,3 +1,19 @@
 @tailwind base;
 @tailwind components;
 @tailwind utilities;
+
+/* The browser's own ring is lost against ink outlines. */
+:focus-visible {
+  outline: 2px solid var(--link);
+  outline-offset: 1px;
+}
+
+input:focus-visible,
+textarea:focus-visible {
+  outline-offset: -2px;
+}
+
+[aria-invalid='true']:focus-visible {
+  outline: 3px solid var(--alarm);
+  outline-offset: -3px;
+}

@@ -13,7 +13,7 @@ const CHECKS = {
     for (const project of ['.', 'app']) await run('tsc', ['--project', project], { log });
   },
   server: (log: Log) => run('vitest', ['run'], { log }),
-  app: (log: Log) => run('jest', ['--forceExit'], { cwd: 'app', log }),
+  app: (log: Log) => run('jest', [], { cwd: 'app', log }),
   bundles(log: Log) {
     const platforms = ['--platform', 'ios', '--platform', 'android'];
     // Hermes' compiler ships for x64 only.

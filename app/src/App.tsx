@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 import { View } from 'react-native';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { pressControlsWithSpace } from '@/ui/space-key';
 import { ApiProvider } from './api/ApiProvider';
 import { isMember, MemberContext } from './api/me';
 import { useApi } from './api/queries';
@@ -22,6 +23,7 @@ import { Page } from './ui/Page';
 import { Unloaded } from './ui/states';
 
 void preventAutoHideAsync();
+pressControlsWithSpace();
 
 /** Signing in and joining come before the navigator, so a link survives them and then opens. */
 function Gate() {

@@ -59,3 +59,10 @@ sessionStore.subscribe(() => {
 
 /** Marks everything stale. What is on screen is read again now, the rest when next shown. */
 export const refreshAll = () => queryClient.invalidateQueries();
+
+/** One Retry serves the whole screen, since its reads usually fail together. */
+export const retryFailedReads = () =>
+  queryClient.refetchQueries({
+    type: 'active',
+    predicate: ({ state }) => state.error instanceof ApiError && state.error.isPassing,
+  });

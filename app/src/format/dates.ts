@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, type Period } from '@pacemark/domain/calendar';
+import { localTimeOf } from './local-time';
 import { countOf } from './numbers';
 
 const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
@@ -28,8 +29,8 @@ export const localDateOf = (moment: Date) =>
 /** "15 Feb 2027, 14:05" on this device's clock. */
 export function formatInstant(instant: string): string {
   const moment = new Date(instant);
-  const time = `${twoDigits(moment.getHours())}:${twoDigits(moment.getMinutes())}`;
-  return `${formatDate(localDateOf(moment))}, ${time}`;
+
+  return `${formatDate(localDateOf(moment))}, ${localTimeOf(moment)}`;
 }
 
 export function formatAgo(instant: string | number): string {

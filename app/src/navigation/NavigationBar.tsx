@@ -4,6 +4,7 @@ import { useMe } from '@/api/me';
 import { useApi } from '@/api/queries';
 import { useColumn } from '@/theme/layout';
 import { Icon } from '@/ui/Icon';
+import { Logo } from '@/ui/Logo';
 import { Text } from '@/ui/Text';
 import { TABS, type Tab } from './tabs';
 
@@ -81,6 +82,7 @@ export function TopBar(props: Props) {
   return (
     <View role="navigation" className="border-b border-edge bg-card">
       <View className="flex-row items-center gap-3 py-2" style={useColumn('dashboard')}>
+        <Logo size={32} />
         <Text variant="heading">Pacemark</Text>
         <Text tone="quiet" numberOfLines={1} className="flex-1">
           {organisation.name}

@@ -60,8 +60,9 @@ export function Navigator() {
 
   function notePlace() {
     const name = navigation.getCurrentRoute()?.name ?? '';
-    const tab = TABS.find((each) => each.name === name)?.name;
-    setPlace((last) => ({ tab: tab ?? last.tab, isForm: stackedScreens[name]?.form === true }));
+    const tabs = navigation.getRootState()?.routes[0]?.state;
+    const tab = TABS.find((each) => each.name === tabs?.routes[tabs.index ?? 0]?.name)?.name;
+    setPlace({ tab: tab ?? 'Home', isForm: stackedScreens[name]?.form === true });
     setReady(true);
   }
   const bar = {

@@ -3,7 +3,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 const PILL =
-  'min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-2 rounded-full border border-edge px-4 active:opacity-60';
+  'min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-2 rounded-[22px] border border-edge px-4 py-1.5 active:opacity-60';
 
 interface ChipProps {
   label: string;

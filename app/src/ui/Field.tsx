@@ -41,9 +41,11 @@ export function Field({
 }
 
 export const boxClasses = (error?: string) =>
-  `min-h-12 rounded-field border-2 bg-paper px-3 ${error ? 'border-alarm' : 'border-edge'}`;
+  `min-h-12 rounded-field border-2 bg-paper px-3 ${error ? 'border-alarm' : 'border-edge focus:border-link'}`;
 // 17, since Safari zooms in on a smaller field.
 export const INPUT_TEXT = 'font-regular text-heading text-ink';
+
+const THREE_LINES = 90;
 
 export type TextFieldProps = FieldProps & TextInputProps & { ref?: Ref<TextInput> };
 
@@ -55,7 +57,7 @@ export function TextField({ label, error, hint, className, ...input }: TextField
         aria-invalid={Boolean(error)}
         placeholderTextColor={useColors().quiet}
         textAlignVertical={input.multiline ? 'top' : 'center'}
-        numberOfLines={input.multiline ? 3 : undefined}
+        style={input.multiline && { minHeight: THREE_LINES }}
         className={`${boxClasses(error)} ${INPUT_TEXT} py-2.5`}
         {...input}
       />

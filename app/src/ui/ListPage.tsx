@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import type { PagedRead } from '@/api/queries';
 import { useColumn } from '@/theme/layout';
+import { List } from './List';
 import { BackBar, PageHeader, type HeaderProps } from './PageHeader';
-import { usePullToRefresh } from './pull-to-refresh';
 import { ShowMore, Unloaded } from './states';
 
 interface Props<Item> extends HeaderProps {
@@ -23,11 +22,12 @@ interface Props<Item> extends HeaderProps {
 export function ListPage<Item extends { id: string }>(props: Props<Item>) {
   const { read, renderItem, empty, children, footer, floating, ...header } = props;
   const column = useColumn('list');
-  const refresh = usePullToRefresh();
+  // Where there is room, the button floats beside the rows rather than over them.
+  const widestColumn = useColumn('dashboard');
   return (
     <View className="flex-1 bg-paper">
       <BackBar width="list" />
-      <FlashList
+      <List
         data={read.data ?? []}
         keyExtractor={(item) => item.id}
         renderItem={({ item, index }) => (
@@ -52,14 +52,10 @@ export function ListPage<Item extends { id: string }>(props: Props<Item>) {
         }
         onEndReached={read.loadMore}
         onEndReachedThreshold={2}
-        // New rows arrive at the top, and should be seen arriving.
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-        {...(Platform.OS === 'web' ? { tabIndex: 0 } : refresh)}
       />
       {floating ? (
-        <View className="absolute bottom-4 h-0 items-end justify-end" style={column}>
+        <View pointerEvents="box-none" className="absolute bottom-4 items-end" style={widestColumn}>
           {floating}
         </View>
       ) : null}

@@ -1,10 +1,12 @@
 import { useEffect, useId } from 'react';
 import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore, useStore } from '@/api/store';
 import { useColumn } from '@/theme/layout';
 import { Button, ButtonRow, SHARE_ROW } from './Button';
 import { Card } from './Card';
+import { Icon } from './Icon';
 import { Layer } from './Layer';
 import { Notice } from './Notice';
 import { questionStore, toastStore } from './overlays';
@@ -12,17 +14,45 @@ import { Text } from './Text';
 
 const hosts = createStore<string[]>([]);
 
+/** Clear of the tab bar, a floating button and a form's footer. */
+const ABOVE_BUTTONS = 140;
+
+/** Success shows low, off the title. Failure shows high, off the fields that need putting right. */
 function CurrentToast() {
   const toast = useStore(toastStore);
-  const place = [useColumn('form'), { top: useSafeAreaInsets().top + 8 }];
+  const column = useColumn('form');
+  const { top, bottom } = useSafeAreaInsets();
   if (!toast) return null;
-  const failed = toast.kind === 'failure';
+  if (toast.kind === 'failure') {
+    return (
+      <View
+        role="alert"
+        pointerEvents="none"
+        className="absolute"
+        style={[column, { top: top + 8 }]}
+      >
+        <Notice accent="red" icon="alert-circle">
+          {toast.message}
+        </Notice>
+      </View>
+    );
+  }
   return (
-    <View role="alert" className="pointer-events-none absolute" style={place}>
-      <Notice accent={failed ? 'red' : 'green'} icon={failed ? 'alert-circle' : 'check'}>
-        {toast.message}
-      </Notice>
-    </View>
+    <KeyboardStickyView
+      pointerEvents="none"
+      offset={{ opened: bottom }}
+      style={[column, { position: 'absolute', bottom: bottom + ABOVE_BUTTONS }]}
+    >
+      <View
+        role="alert"
+        className="max-w-full flex-row items-center gap-2 self-center rounded-sheet border-2 border-paper bg-ink px-4 py-2.5"
+      >
+        <Icon name="check" size={18} tone="paper" />
+        <Text tone="paper" className="shrink">
+          {toast.message}
+        </Text>
+      </View>
+    </KeyboardStickyView>
   );
 }
 

@@ -8,15 +8,25 @@ import { Text } from './Text';
 export interface HeaderProps {
   title: string;
   subtitle?: string;
+  /** A picture above the title. */
+  emblem?: ReactNode;
   /** Badges or icon buttons, at the end of the title's line. */
   actions?: ReactNode;
 }
 
-export function PageHeader({ title, subtitle, actions }: HeaderProps) {
+/** Beyond this many characters, a title at full size would fill a phone. */
+const LONG_TITLE = 40;
+
+export function PageHeader({ title, subtitle, emblem, actions }: HeaderProps) {
   return (
-    <View className="gap-1">
-      <View className="flex-row items-center gap-2">
-        <Text variant="title" level={1} className="flex-1">
+    <View>
+      {emblem ? <View className="pb-2 pt-6">{emblem}</View> : null}
+      <View className="min-h-11 flex-row items-center gap-2">
+        <Text
+          variant={title.length > LONG_TITLE ? 'figure' : 'title'}
+          level={1}
+          className="flex-1 py-1"
+        >
           {title}
         </Text>
         {actions ? <View className="flex-row items-center gap-1">{actions}</View> : null}

@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { Tick } from './Tick';
 
 interface RowProps {
   title: ReactNode;
@@ -10,41 +11,39 @@ interface RowProps {
   leading?: ReactNode;
   trailing?: ReactNode;
   onPress?: () => void;
-  /** Makes it a checkbox. */
+  /** Makes it a checkbox, or with `radio` one of a set. */
   checked?: boolean;
-  disabled?: boolean;
+  radio?: boolean;
 }
 
-const LAYOUT = 'min-h-11 flex-row items-center gap-3';
-
 /** A picture, a line with its detail below, and perhaps something at the end. */
-export function Row({ title, detail, leading, trailing, onPress, checked, disabled }: RowProps) {
-  const isCheckbox = checked !== undefined;
+export function Row({ title, detail, leading, trailing, onPress, checked, radio }: RowProps) {
+  const isChoice = checked !== undefined;
+  // A sentence runs over several lines, and needs the whole width.
+  const isSentence = typeof title !== 'string';
+  const layout = `min-h-11 flex-row gap-3 ${isSentence ? 'items-start' : 'items-center'}`;
   const content = (
     <>
       {leading}
       <View className="flex-1 gap-0.5">
-        <Text strong={typeof title === 'string'}>{title}</Text>
+        <Text strong={!isSentence}>{title}</Text>
         {detail ? <Text variant="detail">{detail}</Text> : null}
       </View>
-      {trailing}
-      {isCheckbox && (
-        <Icon
-          name={checked ? 'check-square' : 'square'}
-          size={22}
-          tone={disabled ? 'quiet' : 'ink'}
-        />
+      {trailing ? <View>{trailing}</View> : null}
+      {isChoice && <Tick checked={checked} round={radio} />}
+      {onPress && !isChoice && (
+        <View className={isSentence ? '-mx-1.5' : ''}>
+          <Icon name="chevron-right" tone="quiet" />
+        </View>
       )}
-      {onPress && !isCheckbox && <Icon name="chevron-right" tone="quiet" />}
     </>
   );
-  if (!onPress) return <View className={LAYOUT}>{content}</View>;
+  if (!onPress) return <View className={layout}>{content}</View>;
   return (
     <Pressable
-      role={isCheckbox ? 'checkbox' : 'button'}
+      role={radio ? 'radio' : isChoice ? 'checkbox' : 'button'}
       aria-checked={checked}
-      disabled={disabled}
-      className={`${LAYOUT} active:opacity-60`}
+      className={`${layout} active:opacity-60`}
       onPress={onPress}
     >
       {content}

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { ScrollView, View, type ViewProps } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,6 +18,26 @@ const rise = {
   animationDuration: 160,
   animationTimingFunction: 'ease-out' as const,
 };
+
+const PULL_TO_CLOSE = 80;
+
+/** Lets the sheet be pulled down by whatever is given `grip`. */
+function usePull(onPulledAway: () => void) {
+  const startY = useRef(0);
+  const [pulled, setPulled] = useState(0);
+  const grip: ViewProps = {
+    onStartShouldSetResponder: () => true,
+    onResponderGrant: ({ nativeEvent }) => void (startY.current = nativeEvent.pageY),
+    onResponderMove: ({ nativeEvent }) =>
+      setPulled(Math.max(0, nativeEvent.pageY - startY.current)),
+    onResponderTerminate: () => setPulled(0),
+    onResponderRelease({ nativeEvent }) {
+      setPulled(0);
+      if (nativeEvent.pageY - startY.current > PULL_TO_CLOSE) onPulledAway();
+    },
+  };
+  return { pulled, grip };
+}
 
 interface Props {
   title: string;
@@ -40,6 +60,7 @@ export function Sheet({ title, onClose, dirty, header, children, footer }: Props
   const dismiss = async () => {
     if (!dirty || (await confirmDiscard())) onClose();
   };
+  const { pulled, grip } = usePull(() => void dismiss());
   return (
     <Layer label={title} onDismiss={() => void dismiss()}>
       <KeyboardAvoidingView
@@ -56,20 +77,28 @@ export function Sheet({ title, onClose, dirty, header, children, footer }: Props
         >
           <View
             className={`shrink gap-3 border border-edge bg-card ${isWide ? 'rounded-sheet' : 'rounded-t-sheet border-b-0'}`}
-            style={{ paddingBottom: bottom + 16 }}
+            style={{ paddingBottom: bottom + 16, top: pulled }}
           >
-            <View className="pt-2" style={{ paddingHorizontal }}>
+            <View
+              className="select-none pt-2 web:touch-none"
+              style={{ paddingHorizontal }}
+              {...(!isWide && grip)}
+            >
               {!isWide && <View className="h-1 w-10 self-center rounded-full bg-edge" />}
-              <View className="-mr-3 flex-row items-center gap-2">
-                <Text variant="figure" level={2} className="flex-1">
+              <View className="-mr-3 flex-row items-start gap-2">
+                <Text variant="figure" level={2} numberOfLines={3} className="flex-1 py-2">
                   {title}
                 </Text>
                 <IconButton icon="x" label="Close" onPress={dismiss} />
               </View>
-              {header}
             </View>
+            {header ? (
+              <View className="-mt-2" style={{ paddingHorizontal }}>
+                {header}
+              </View>
+            ) : null}
             <ScrollView keyboardShouldPersistTaps="handled">
-              <View className="gap-4 pb-1" style={{ paddingHorizontal }}>
+              <View className="gap-4 py-1" style={{ paddingHorizontal }}>
                 {children}
               </View>
             </ScrollView>

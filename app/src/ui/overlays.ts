@@ -24,11 +24,16 @@ export const questionStore = createStore<(Question & { answer: (yes: boolean) =>
 
 let dismissal: ReturnType<typeof setTimeout> | undefined;
 
+export function hideToast(): void {
+  clearTimeout(dismissal);
+  toastStore.set(null);
+}
+
 export function showToast(message: string, kind: Toast['kind'] = 'success'): void {
   toastStore.set({ message, kind });
   AccessibilityInfo.announceForAccessibility(message);
   clearTimeout(dismissal);
-  dismissal = setTimeout(() => toastStore.set(null), SHOWN_FOR_MS[kind]);
+  dismissal = setTimeout(hideToast, SHOWN_FOR_MS[kind]);
 }
 
 /** The system's alert does nothing on the web, so the app asks in a dialog of its own. */

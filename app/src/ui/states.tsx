@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { PagedRead, Read } from '@/api/queries';
+import { retryFailedReads } from '@/api/query-client';
 import type { Accent } from '@/theme/colors';
 import { Button } from './Button';
 import { Card } from './Card';
@@ -54,7 +55,7 @@ export function SkeletonCards({ count = 3, lines }: { count?: number; lines?: nu
 
 /** Stands in for a read that has no data: its skeleton, or what went wrong. */
 export function Unloaded({ read, skeleton }: { read: Read<unknown>; skeleton?: ReactNode }) {
-  const { error, isWaitingForNetwork, refetch } = read;
+  const { error, isWaitingForNetwork } = read;
   if (isWaitingForNetwork) {
     const hint = 'This has not been saved on this device. It loads when you reconnect.';
     return <EmptyState icon="wifi-off" title="Not available offline" hint={hint} />;
@@ -68,7 +69,7 @@ export function Unloaded({ read, skeleton }: { read: Read<unknown>; skeleton?: R
         title="This could not be loaded"
         hint={error.message}
       >
-        <Button flat label="Retry" icon="refresh-cw" onPress={refetch} />
+        <Button flat label="Retry" icon="refresh-cw" onPress={retryFailedReads} />
       </EmptyState>
     );
   }

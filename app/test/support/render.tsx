@@ -2,13 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { NavigationContainer, createNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
-import { cleanup, render } from '@testing-library/react-native';
+import { act, cleanup, render } from '@testing-library/react-native';
 import { MemberContext } from '@/api/me';
 import { queryClient } from '@/api/query-client';
 import { sessionStore } from '@/api/session';
 import { ThemeRoot } from '@/theme/ThemeRoot';
 import { OverlayHost } from '@/ui/OverlayHost';
-import { toastStore } from '@/ui/overlays';
+import { hideToast } from '@/ui/overlays';
 import { me } from './records';
 
 // No timer may outlive a test, or Jest waits for it.
@@ -73,12 +73,14 @@ export async function renderScreen(ui, { member = me } = {}) {
       </MemberContext>
     </QueryClientProvider>,
   );
+  // React Query hands the first answers over in a timer.
+  await act(() => new Promise((resolve) => setTimeout(resolve, 10)));
 }
 
 afterEach(async () => {
   await cleanup();
   queryClient.clear();
-  toastStore.set(null);
+  hideToast();
   onlineManager.setOnline(true);
   await AsyncStorage.clear();
 });

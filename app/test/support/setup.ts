@@ -22,5 +22,12 @@ jest.mock('expo-localization', () => ({
   getLocales: () => [{ decimalSeparator: '.' }],
   getCalendars: () => [{ timeZone: 'UTC' }],
 }));
-// A list has no size here, so it would draw no rows.
-jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
+// FlashList has no size here, so it would draw no rows. This one draws them all at once.
+jest.mock('@shopify/flash-list', () => ({
+  FlashList: (props) =>
+    require('react').createElement(require('react-native').FlatList, {
+      ...props,
+      initialNumToRender: 100,
+      updateCellsBatchingPeriod: 60_000,
+    }),
+}));

@@ -9,14 +9,15 @@ import { Card } from '@/ui/Card';
 import { IconTile } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
-import { ShowMore } from '@/ui/states';
+import { ShowMore, Unloaded } from '@/ui/states';
 
 export const useReadyToScore = () => useApiPages('GET /scores/ready', { query: { limit: 10 } });
 
 export function ReadyToScore({ read }: { read: ReturnType<typeof useReadyToScore> }) {
   const navigation = useNavigation();
   const { today } = useMe().membership;
-  if (!read.data?.length) return null;
+  if (!read.data) return read.error && <Unloaded read={read} />;
+  if (read.data.length === 0) return null;
   return (
     <View className="pt-3" testID="ready-to-score">
       <Section title="Ready to score" count={read.hasMore ? undefined : read.data.length}>

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { call } from '@/api/client';
 import { readServerAddress } from '@/api/server-address';
 import { setServer, useSession } from '@/api/session';
+import { useMayLeaveUnsent } from '@/features/outbox/leaving-unsent';
 import { showToast } from '@/ui/overlays';
 import { TextSheet } from '@/ui/TextSheet';
 
@@ -12,6 +13,7 @@ const address = z
 
 export function ServerAddressSheet({ onClose }: { onClose: () => void }) {
   const session = useSession();
+  const mayLeave = useMayLeaveUnsent('Change anyway');
 
   async function connect(server: string): Promise<boolean> {
     if (server === session.server) return true;
@@ -21,6 +23,7 @@ export function ServerAddressSheet({ onClose }: { onClose: () => void }) {
       showToast(`No Pacemark server answers at ${server}.`, 'failure');
       return false;
     }
+    if (!(await mayLeave())) return false;
     await setServer(server);
     return true;
   }

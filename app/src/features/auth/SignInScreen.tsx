@@ -11,6 +11,7 @@ import { useWrite } from '@/api/writes';
 import { Button, TextButton } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { FormText, showFieldErrors } from '@/ui/form';
+import { Logo } from '@/ui/Logo';
 import { showToast } from '@/ui/overlays';
 import { Page } from '@/ui/Page';
 import { Row, RowGroup } from '@/ui/Row';
@@ -83,7 +84,7 @@ function CodeStep({ email, onBack }: { email: string; onBack: () => void }) {
       />
       <Button primary label="Sign in" busy={form.formState.isSubmitting} onPress={submit} />
       <View className="flex-row flex-wrap justify-between gap-x-4">
-        <TextButton label="Change address" onPress={onBack} />
+        <TextButton label="Change e-mail" onPress={onBack} />
         <TextButton label="Send a new code" onPress={askAgain} />
       </View>
     </>
@@ -118,6 +119,7 @@ export function SignInScreen() {
   return (
     <Page
       width="form"
+      emblem={<Logo size={64} />}
       title="Pacemark"
       subtitle="Plan the work, report progress, and be appraised on what was approved."
     >

@@ -18,6 +18,7 @@ import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Choice } from '@/ui/Chips';
 import { FormText, showFieldErrors } from '@/ui/form';
+import { Logo } from '@/ui/Logo';
 import { Notice } from '@/ui/Notice';
 import { Page } from '@/ui/Page';
 import { EmptyState } from '@/ui/states';
@@ -134,6 +135,7 @@ export function WelcomeScreen({ me }: { me: Me }) {
   return (
     <Page
       width="form"
+      emblem={<Logo size={64} />}
       title={request?.status === 'pending' ? 'Request sent' : title}
       subtitle={`Signed in as ${me.email}`}
     >

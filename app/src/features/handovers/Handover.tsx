@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useWrite } from '@/api/writes';
 import { PersonPicker } from '@/features/organisation/pickers';
-import { Button, SHARE_ROW, TextButton } from '@/ui/Button';
+import { Button, TextButton } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 
 /** Picks a person and offers them the plan or team. Nothing changes until they accept. */
@@ -30,8 +30,10 @@ export function HandOverPlanButton({ plan }: { plan: PlanDetail }) {
   const { isPicking, button, picker } = useOffer('POST /plans/:id/handover', plan.id);
   return (
     <>
-      <Button label="Hand over plan" className={`${SHARE_ROW} min-w-[160px]`} {...button} />
-      {isPicking && <PersonPicker {...picker} only={{ seesPlanId: plan.id }} />}
+      <Button flat label="Hand over plan" className="grow" {...button} />
+      {isPicking && (
+        <PersonPicker {...picker} exceptId={plan.ownerId} only={{ seesPlanId: plan.id }} />
+      )}
     </>
   );
 }
@@ -40,8 +42,8 @@ export function HandOverTeamButton({ team }: { team: Department }) {
   const { isPicking, button, picker } = useOffer('POST /departments/:id/handover', team.id);
   return (
     <>
-      <Button flat label="Hand over team" {...button} />
-      {isPicking && <PersonPicker {...picker} />}
+      <Button flat label="Hand over team" className="grow" {...button} />
+      {isPicking && <PersonPicker {...picker} exceptId={team.leaderId} />}
     </>
   );
 }

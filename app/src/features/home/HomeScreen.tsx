@@ -44,6 +44,9 @@ export function HomeScreen() {
   const { displayName, membership } = useMe();
   const home = useApi('GET /home', {});
   const feed = useApiPages('GET /feed', { query: { limit: 20 } });
+  // The feed then says what is wrong, once for the whole screen.
+  const isUnreachable =
+    !home.data && !feed.data && (feed.error !== null || feed.isWaitingForNetwork);
   return (
     <ListPage
       title="Home"
@@ -53,16 +56,21 @@ export function HomeScreen() {
       empty={<EmptyState icon="activity" title="No activity yet — create your first plan." />}
     >
       <View className="gap-3">
-        <Loaded read={home} skeleton={<SkeletonCards count={1} lines={2} />}>
-          {(summary) => <SummaryCard {...summary} />}
-        </Loaded>
+        {!isUnreachable && (
+          <Loaded read={home} skeleton={<SkeletonCards count={1} lines={2} />}>
+            {(summary) => <SummaryCard {...summary} />}
+          </Loaded>
+        )}
         <UnsentItems />
-        <LeaderCard />
+
         {home.data?.nextStep && <NextStepCard {...home.data.nextStep} />}
+        {!isUnreachable && <LeaderCard />}
       </View>
-      <View className="-mb-1 pt-2">
-        <SectionLabel title="Activity" />
-      </View>
+      {!isUnreachable && (
+        <View className="-mb-1 pt-2">
+          <SectionLabel title="Activity" />
+        </View>
+      )}
     </ListPage>
   );
 }

@@ -1,21 +1,13 @@
-import type { RequestOf } from '@pacemark/domain/contract/index';
 import type { LibraryIndicator, PlanTemplate } from '@pacemark/domain/contract/library';
-import { useState } from 'react';
-import { useApiPages } from '@/api/queries';
 import { PickerSheet, type PickerProps } from '@/ui/PickerSheet';
 import { summariseIndicator, summariseTemplate } from './summaries';
-
-function useSearch<Key extends 'GET /library' | 'GET /templates'>(key: Key) {
-  const [q, onSearch] = useState('');
-  const request = { query: { q, limit: 20 } } as RequestOf<Key>;
-  return { read: useApiPages(key, request, { keepPrevious: true }), onSearch };
-}
 
 export function IndicatorPicker(picker: PickerProps<LibraryIndicator>) {
   return (
     <PickerSheet
       {...picker}
-      {...useSearch('GET /library')}
+      route="GET /library"
+      whenEmpty="A template administrator adds indicators in the library."
       describe={(entry) => ({ title: entry.name, detail: summariseIndicator(entry) })}
     />
   );
@@ -25,7 +17,8 @@ export function TemplatePicker(picker: PickerProps<PlanTemplate>) {
   return (
     <PickerSheet
       {...picker}
-      {...useSearch('GET /templates')}
+      route="GET /templates"
+      whenEmpty="A template administrator adds templates in the library."
       describe={(template) => ({ title: template.name, detail: summariseTemplate(template) })}
     />
   );

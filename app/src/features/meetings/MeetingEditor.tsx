@@ -79,7 +79,7 @@ function MeetingEditor({ meeting }: { meeting?: MeetingDetail }) {
         label="Minutes"
         hint={meeting && 'If you change them, everyone is asked to confirm again.'}
         multiline
-        numberOfLines={7}
+
         style={{ minHeight: 160 }}
       />
     </FormPage>

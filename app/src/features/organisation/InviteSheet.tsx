@@ -26,10 +26,10 @@ export function InviteSheet({ team, onClose }: { team: Named; onClose: () => voi
       await replacement.send({});
   }
   return (
-    <Sheet title="Invite" onClose={onClose}>
+    <Sheet title={`Invite to ${team.name}`} onClose={onClose}>
       <Text tone="quiet">
-        People sign in, enter this code, and wait to be admitted. The link fills the code in and
-        asks to join {team.name}.
+        People sign in, enter the code and wait to be admitted. The link fills the code in, and asks
+        this team’s leader too.
       </Text>
       <View className="items-center gap-2 rounded-field bg-well p-4">
         <Text variant="title" selectable className="tracking-widest" testID="invite-code">

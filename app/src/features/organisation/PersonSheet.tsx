@@ -1,8 +1,10 @@
 import type { User } from '@pacemark/domain/contract/teams';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { useWrite } from '@/api/writes';
 import { Button, TextButton } from '@/ui/Button';
 import { Field } from '@/ui/Field';
+import { Notice } from '@/ui/Notice';
 import { confirm } from '@/ui/overlays';
 import { Row } from '@/ui/Row';
 import { Sheet } from '@/ui/Sheet';
@@ -10,7 +12,7 @@ import { TeamField } from './pickers';
 import { ROLE_LABELS } from './role-labels';
 
 const ASSIGNABLE = [
-  { role: 'leader', detail: 'Comes by itself with leading a team.' },
+  { role: 'leader', detail: 'Given to whoever leads a team.' },
   { role: 'planAdmin', detail: 'Makes plans for their team.' },
   { role: 'templateAdmin', detail: 'Keeps the library and the templates.' },
 ] as const;
@@ -24,15 +26,20 @@ export function PersonSheet({ person, onClose }: { person: User; onClose: () => 
     done: `${person.displayName} is now the owner.`,
   });
   const { id, displayName, active } = person;
+  // What was left alone is not sent, since it may have changed meanwhile.
+  const changes = {
+    ...(roles !== person.roles && { roles }),
+    ...(team.id !== person.departmentId && { departmentId: team.id }),
+  };
 
-  async function change(body: Parameters<typeof update.send>[0]['body']) {
-    if (await update.send({ params: { id }, body })) onClose();
+  async function save(access?: { active: boolean }) {
+    if (await update.send({ params: { id }, body: { ...changes, ...access } })) onClose();
   }
   async function deactivate() {
     const message =
       'They are signed out, and their to-dos move on. Their history stays, and you can undo this.';
     if (await confirm({ title: `Deactivate ${displayName}?`, message, action: 'Deactivate' }))
-      await change({ active: false });
+      await save({ active: false });
   }
   async function passOwnership() {
     const message =
@@ -48,17 +55,15 @@ export function PersonSheet({ person, onClose }: { person: User; onClose: () => 
   return (
     <Sheet
       title={displayName}
-      dirty={roles !== person.roles || team.id !== person.departmentId}
+      dirty={Object.keys(changes).length > 0}
       onClose={onClose}
-      footer={
-        <Button
-          primary
-          label="Save"
-          busy={update.isPending}
-          onPress={() => change({ roles, departmentId: team.id })}
-        />
-      }
+      footer={<Button primary label="Save" busy={update.isPending} onPress={() => save()} />}
     >
+      {!active && (
+        <Notice accent="sand" icon="user-x">
+          Deactivated: they cannot sign in. Their history stays.
+        </Notice>
+      )}
       <TeamField label="Department" value={team} onChange={setTeam} />
       <Field label="Roles">
         {ASSIGNABLE.map(({ role, detail }) => (
@@ -75,12 +80,12 @@ export function PersonSheet({ person, onClose }: { person: User; onClose: () => 
           />
         ))}
       </Field>
-      {!active && <TextButton label="Reactivate" onPress={() => change({ active: true })} />}
+      {!active && <Button flat label="Reactivate" onPress={() => save({ active: true })} />}
       {active && !person.roles.includes('owner') && (
-        <Field label="Access">
-          <TextButton label="Make owner of the organisation" onPress={passOwnership} />
+        <View className="flex-row flex-wrap justify-between gap-x-4 border-t border-well">
+          <TextButton label="Make owner" onPress={passOwnership} />
           <TextButton label="Deactivate" tone="alarm" onPress={deactivate} />
-        </Field>
+        </View>
       )}
     </Sheet>
   );

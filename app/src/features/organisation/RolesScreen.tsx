@@ -1,6 +1,7 @@
 import type { User } from '@pacemark/domain/contract/teams';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { useMe } from '@/api/me';
 import { useApiPages } from '@/api/queries';
 import { dotted } from '@/format/labels';
@@ -24,7 +25,7 @@ export function RolesScreen() {
   return (
     <>
       <ListPage
-        title="Roles"
+        title="People and roles"
         subtitle={
           isOwner
             ? 'Choose a person to change their roles, team or access.'
@@ -44,12 +45,16 @@ export function RolesScreen() {
             />
           </Card>
         )}
-        empty={<EmptyState icon="search" title="Nobody has that in their name" />}
+        empty={
+          <EmptyState icon="search" title="Nobody has that name" hint="Try a shorter search." />
+        }
       >
-        <TextButton
-          label="What each role may do"
-          onPress={() => navigation.navigate('RolePermissions')}
-        />
+        <View className="-my-3">
+          <TextButton
+            label="What each role may do"
+            onPress={() => navigation.navigate('RolePermissions')}
+          />
+        </View>
         <SearchField label="Search people" onSearch={setQ} />
       </ListPage>
       {editing && <PersonSheet person={editing} onClose={() => setEditing(null)} />}

@@ -17,14 +17,25 @@ export function TeamActions({ teamId }: { teamId: string }) {
   const close = () => setSheet(null);
   return (
     <View className="gap-3">
-      <View className="flex-row flex-wrap gap-2">
-        {may('invite') && <Button flat label="Invite" onPress={() => setSheet('invite')} />}
+      <View className="max-w-[640px] flex-row flex-wrap gap-2">
+        {may('invite') && (
+          <Button flat className="grow" label="Invite" onPress={() => setSheet('invite')} />
+        )}
         {may('handOver') && !team.pendingHandover && <HandOverTeamButton team={team} />}
         {may('seeInsights') && (
-          <Button flat label="Roles" onPress={() => navigation.navigate('Roles')} />
+          <Button
+            flat
+            className="grow"
+            label="Roles"
+            onPress={() => navigation.navigate('Roles')}
+          />
         )}
-        {may('edit') && <Button flat label="Add team" onPress={() => setSheet('add')} />}
-        {may('edit') && <Button flat label="Edit team" onPress={() => setSheet('edit')} />}
+        {may('edit') && (
+          <Button flat className="grow" label="Add team" onPress={() => setSheet('add')} />
+        )}
+        {may('edit') && (
+          <Button flat className="grow" label="Edit team" onPress={() => setSheet('edit')} />
+        )}
       </View>
       {team.pendingHandover && <PendingHandover handover={team.pendingHandover} />}
       {sheet === 'invite' && <InviteSheet team={team} onClose={close} />}

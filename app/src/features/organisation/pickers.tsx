@@ -1,7 +1,6 @@
 import type { RequestOf } from '@pacemark/domain/contract/index';
 import type { Department, User } from '@pacemark/domain/contract/teams';
 import { useState } from 'react';
-import { useApiPages } from '@/api/queries';
 import { countOf } from '@/format/numbers';
 import { dotted } from '@/format/labels';
 import { Avatar } from '@/ui/Avatar';
@@ -11,20 +10,12 @@ import { PickerSheet, type PickerProps } from '@/ui/PickerSheet';
 type OnlyPeople = { only?: RequestOf<'GET /users'>['query'] };
 type OnlyTeams = { only?: RequestOf<'GET /departments'>['query'] };
 
-const PAGE = { limit: 20 };
-
-export function PersonPicker({ only, ...picker }: PickerProps<User> & OnlyPeople) {
-  const [q, setQ] = useState('');
-  const read = useApiPages(
-    'GET /users',
-    { query: { ...only, ...PAGE, q } },
-    { keepPrevious: true },
-  );
+export function PersonPicker(picker: PickerProps<User> & OnlyPeople) {
   return (
     <PickerSheet
       {...picker}
-      read={read}
-      onSearch={setQ}
+      route="GET /users"
+      whenEmpty="There is nobody else who can be chosen here."
       describe={(person) => ({
         title: person.displayName,
         detail: person.departmentName,
@@ -34,18 +25,12 @@ export function PersonPicker({ only, ...picker }: PickerProps<User> & OnlyPeople
   );
 }
 
-export function TeamPicker({ only, ...picker }: PickerProps<Department> & OnlyTeams) {
-  const [q, setQ] = useState('');
-  const read = useApiPages(
-    'GET /departments',
-    { query: { ...only, ...PAGE, q } },
-    { keepPrevious: true },
-  );
+export function TeamPicker(picker: PickerProps<Department> & OnlyTeams) {
   return (
     <PickerSheet
       {...picker}
-      read={read}
-      onSearch={setQ}
+      route="GET /departments"
+      whenEmpty="There is no team that can be chosen here."
       describe={({ name, path, peopleCount }) => ({
         title: name,
         detail: dotted(

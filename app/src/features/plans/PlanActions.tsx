@@ -1,19 +1,17 @@
 import type { PlanDetail } from '@pacemark/domain/contract/plans';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { View } from 'react-native';
 import { useWrite } from '@/api/writes';
 import { HandOverPlanButton, PendingHandover } from '@/features/handovers/Handover';
-import { ReportSheet } from '@/features/reports/ReportSheet';
 import { Decision } from '@/features/todos/Decision';
 import { formatPercent } from '@/format/numbers';
-import { Button, ButtonRow, SHARE_ROW } from '@/ui/Button';
+import { Button } from '@/ui/Button';
 import { confirm } from '@/ui/overlays';
 
 /** The buttons for what the server says this viewer may do with the plan. */
 export function PlanActions({ plan }: { plan: PlanDetail }) {
   const navigation = useNavigation();
-  const [isReporting, setReporting] = useState(false);
+
   const submit = useWrite('POST /plans/:id/submit', { done: 'Submitted for approval.' });
   const withdraw = useWrite('POST /plans/:id/withdraw', { done: 'The plan is a draft again.' });
   const close = useWrite('POST /plans/:id/close', { done: 'Plan closed.' });
@@ -38,9 +36,7 @@ export function PlanActions({ plan }: { plan: PlanDetail }) {
   return (
     <View className="gap-3">
       {plan.todoId && <Decision todoId={plan.todoId} subject={plan.title} done="Plan approved." />}
-      {may('report') && (
-        <Button primary label="Report progress" onPress={() => setReporting(true)} />
-      )}
+
       {may('submit') && (
         <Button
           primary
@@ -50,36 +46,38 @@ export function PlanActions({ plan }: { plan: PlanDetail }) {
         />
       )}
       {plan.pendingHandover && <PendingHandover handover={plan.pendingHandover} />}
-      <ButtonRow>
+      <View className="flex-row flex-wrap gap-2">
         {may('edit') && (
           <Button
             label="Edit"
-            className={SHARE_ROW}
+            flat
+            className="grow"
             onPress={() => navigation.navigate('EditPlan', { id: plan.id })}
           />
         )}
         {may('withdraw') && (
           <Button
             label="Withdraw"
-            className={SHARE_ROW}
+            flat
+            className="grow"
             busy={withdraw.isPending}
             onPress={() => withdraw.send(request)}
           />
         )}
         {may('close') && (
-          <Button label="Close" className={SHARE_ROW} busy={close.isPending} onPress={closeEarly} />
+          <Button label="Close" flat className="grow" busy={close.isPending} onPress={closeEarly} />
         )}
         {may('delete') && (
           <Button
             label="Delete"
-            className={SHARE_ROW}
+            flat
+            className="grow"
             busy={remove.isPending}
             onPress={deletePlan}
           />
         )}
         {may('handOver') && !plan.pendingHandover && <HandOverPlanButton plan={plan} />}
-      </ButtonRow>
-      {isReporting && <ReportSheet plan={plan} onClose={() => setReporting(false)} />}
+      </View>
     </View>
   );
 }

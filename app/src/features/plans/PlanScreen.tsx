@@ -7,6 +7,7 @@ import { ScoreCard } from '@/features/appraisal/ScoreCard';
 import { PlanMaterials } from '@/features/attachments/PlanMaterials';
 import { CommentThread } from '@/features/comments/CommentThread';
 import { PlanProgressCard } from '@/features/insights/PlanProgressCard';
+import { ReportButton } from '@/features/reports/ReportButton';
 import { ReportList } from '@/features/reports/ReportList';
 import { formatPeriod } from '@/format/dates';
 import { dotted, PACE_MARKS, STATUS_MARKS } from '@/format/labels';
@@ -79,6 +80,7 @@ export function PlanScreen({ route }: WithParams<{ id: string }>) {
         <StatusNotice plan={plan} />
         {plan.description ? <Text>{plan.description}</Text> : null}
         {wasApproved && <PlanProgressCard plan={plan} />}
+        <ReportButton plan={plan} />
         <ScoreCard plan={plan} />
       </View>
       <Section title="Indicators">

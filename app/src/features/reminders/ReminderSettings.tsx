@@ -1,17 +1,22 @@
 import type { Me } from '@pacemark/domain/contract/account';
+import { useState } from 'react';
 import { Linking, View } from 'react-native';
 import { useMe } from '@/api/me';
 import { useWrite } from '@/api/writes';
 import { countOf } from '@/format/numbers';
 import { askPermission, usePermission } from '@/notifications/permission';
 import { Button } from '@/ui/Button';
-import { Choice } from '@/ui/Chips';
+import { Icon } from '@/ui/Icon';
 import { Notice } from '@/ui/Notice';
 import { Row, RowGroup } from '@/ui/Row';
 import { Section } from '@/ui/Section';
+import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 
-const DAYS = Array.from({ length: 8 }, (_, value) => ({ value, label: String(value) }));
+const DAYS = [0, 1, 2, 3, 4, 5, 6, 7];
+const describeDays = (days: number) =>
+  days === 0 ? 'On its last day' : `${countOf(days, 'day')} before its last day`;
+const DUE_SOON = 'When a plan of mine is ending';
 
 const PERMISSION_WORDS = {
   granted: 'On',
@@ -24,10 +29,9 @@ export function ReminderSettings() {
   const { dailyDigest, dueSoonDays } = useMe().reminderPrefs;
   const permission = usePermission();
   const update = useWrite('PATCH /me');
+  const [isChoosing, setChoosing] = useState(false);
   const save = (reminderPrefs: Partial<Me['reminderPrefs']>) =>
-    void update.send({ body: { reminderPrefs } });
-  const day =
-    dueSoonDays === 0 ? 'On its last day' : `${countOf(dueSoonDays, 'day')} before its last day`;
+    update.send({ body: { reminderPrefs } });
   return (
     <Section title="Reminders">
       {permission === 'denied' && (
@@ -46,30 +50,46 @@ export function ReminderSettings() {
       )}
       <RowGroup>
         <Row
+          leading={<Icon name="bell" />}
           title="Notifications"
           detail={permission && PERMISSION_WORDS[permission]}
           onPress={permission === 'unasked' ? () => void askPermission() : undefined}
         />
         <Row
+          leading={<Icon name="sunrise" />}
           title="Daily digest"
           detail="Every day at 09:00"
           checked={dailyDigest}
-          onPress={() => save({ dailyDigest: !dailyDigest })}
+          onPress={() => void save({ dailyDigest: !dailyDigest })}
         />
-        <View className="gap-2 pb-1.5">
-          <Row title="When a plan of mine is ending" detail={day} />
-          <Choice
-            label="Days before a plan ends"
-            options={DAYS}
-            value={dueSoonDays}
-            onChange={(days) => save({ dueSoonDays: days })}
-          />
-        </View>
+        <Row
+          leading={<Icon name="flag" />}
+          title={DUE_SOON}
+          detail={describeDays(dueSoonDays)}
+          onPress={() => setChoosing(true)}
+        />
       </RowGroup>
       <Text variant="detail">
-        These two arrive even when the app is closed. A new to-do can notify you only while the app
-        runs, or when you next open it.
+        The digest and plan reminders arrive even when the app is closed. A new to-do can notify you
+        only while the app runs, or when you next open it.{' '}
       </Text>
+      {isChoosing && (
+        <Sheet title="Remind me of a plan" onClose={() => setChoosing(false)}>
+          <View role="radiogroup" aria-label={DUE_SOON}>
+            {DAYS.map((days) => (
+              <Row
+                key={days}
+                radio
+                title={describeDays(days)}
+                checked={days === dueSoonDays}
+                onPress={() =>
+                  void save({ dueSoonDays: days }).then((saved) => saved && setChoosing(false))
+                }
+              />
+            ))}
+          </View>
+        </Sheet>
+      )}
     </Section>
   );
 }

@@ -13,7 +13,7 @@ import { dotted, type Mark } from '@/format/labels';
 import { formatAmount } from '@/format/numbers';
 import { Badge } from '@/ui/Badge';
 import { TextButton } from '@/ui/Button';
-import { Row, RowGroup } from '@/ui/Row';
+import { RowGroup } from '@/ui/Row';
 import { Section } from '@/ui/Section';
 import { Loaded, ShowMore, SkeletonCards } from '@/ui/states';
 import { Text } from '@/ui/Text';
@@ -52,15 +52,19 @@ function ReportRow({ plan, report }: { plan: PlanDetail; report: Report }) {
   const approval = report.selfApproved ? 'self-approved' : `approved by ${report.reviewerName}`;
   return (
     <View className="gap-1" testID="report">
-      <Row
-        title={dotted(`+${formatAmount(report.amount, indicator?.unit ?? '')}`, indicator?.name)}
-        detail={dotted(
+      <View className="flex-row items-start gap-2 pt-1">
+        <Text strong className="flex-1">
+          {dotted(`+${formatAmount(report.amount, indicator?.unit ?? '')}`, indicator?.name)}
+        </Text>
+        <Badge {...MARKS[report.status]} />
+      </View>
+      <Text variant="detail">
+        {dotted(
           report.reporterName,
           formatAgo(report.createdAt),
           report.status === 'approved' && approval,
         )}
-        trailing={<Badge {...MARKS[report.status]} />}
-      />
+      </Text>
       {report.note ? <Text>“{report.note}”</Text> : null}
       <FileList files={report.attachments} />
       {report.reason ? (

@@ -8,6 +8,7 @@ import { ServerAddressSheet } from '@/features/auth/ServerAddressSheet';
 import { InviteSheet } from '@/features/organisation/InviteSheet';
 import { describeRoles } from '@/features/organisation/role-labels';
 import { ReminderSettings } from '@/features/reminders/ReminderSettings';
+import { Icon } from '@/ui/Icon';
 import { Page } from '@/ui/Page';
 import { Row, RowGroup } from '@/ui/Row';
 import { Section } from '@/ui/Section';
@@ -28,28 +29,62 @@ export function SettingsScreen() {
       <Section title="Profile">
         <RowGroup>
           <ProfilePhoto />
-          <Row title="Name" detail={me.displayName} onPress={() => setSheet('name')} />
-          <Row title="Your roles" detail={describeRoles(me.roles)} />
+          <Row
+            leading={<Icon name="user" />}
+            title="Name"
+            detail={me.displayName}
+            onPress={() => setSheet('name')}
+          />
+          <Row leading={<Icon name="tag" />} title="Your roles" detail={describeRoles(me.roles)} />
         </RowGroup>
       </Section>
-      <ReminderSettings />
+
       <Section title={organisation.name}>
         <RowGroup>
           {organisation.inviteCode && (
-            <Row title="Invite people" onPress={() => setSheet('invite')} />
+            <Row
+              leading={<Icon name="user-plus" />}
+              title="Invite people"
+              onPress={() => setSheet('invite')}
+            />
           )}
           {isOwner && (
-            <Row title="Departments and groups" onPress={() => navigation.navigate('TeamTree')} />
+            <Row
+              leading={<Icon name="git-merge" />}
+              title="Departments and groups"
+              onPress={() => navigation.navigate('TeamTree')}
+            />
           )}
-          {isOwner && <Row title="People and roles" onPress={() => navigation.navigate('Roles')} />}
           {isOwner && (
-            <Row title="Role permissions" onPress={() => navigation.navigate('RolePermissions')} />
+            <Row
+              leading={<Icon name="users" />}
+              title="People and roles"
+              onPress={() => navigation.navigate('Roles')}
+            />
+          )}
+          {isOwner && (
+            <Row
+              leading={<Icon name="shield" />}
+              title="Role permissions"
+              onPress={() => navigation.navigate('RolePermissions')}
+            />
           )}
           <Row
+            leading={<Icon name="globe" />}
             title="Time zone"
             detail={`${organisation.timeZone}. Plans start and close by it.`}
           />
-          <Row title="Server address" detail={server} onPress={() => setSheet('server')} />
+        </RowGroup>
+      </Section>
+      <ReminderSettings />
+      <Section title="This device">
+        <RowGroup>
+          <Row
+            leading={<Icon name="server" />}
+            title="Server address"
+            detail={server}
+            onPress={() => setSheet('server')}
+          />
         </RowGroup>
       </Section>
       <SignOutButton />

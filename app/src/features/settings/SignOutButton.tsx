@@ -1,24 +1,20 @@
+import { Platform } from 'react-native';
 import { call } from '@/api/client';
-import { useUnsent } from '@/api/outbox/outbox';
 import { endSession } from '@/api/session';
-import { countOf } from '@/format/numbers';
+import { useMayLeaveUnsent } from '@/features/outbox/leaving-unsent';
 import { Button } from '@/ui/Button';
-import { confirm } from '@/ui/overlays';
 
 export function SignOutButton() {
-  const unsent = useUnsent().length;
+  const mayLeave = useMayLeaveUnsent('Sign out anyway');
 
   async function signOut() {
-    const warning = {
-      title: `${countOf(unsent, 'item has', 'items have')} not been sent`,
-      message:
-        'What is unsent stays on this device, and goes nowhere until you sign in here again.',
-      action: 'Sign out anyway',
-    };
-    if (unsent > 0 && !(await confirm(warning))) return;
+    if (!(await mayLeave())) return;
     // The device forgets its token even when the server cannot be told.
     void call('POST /auth/sign-out', {}).catch(() => undefined);
     await endSession();
+    // The next person starts at Home, not where this one left.
+    if (Platform.OS === 'web' && location.pathname.endsWith('/settings'))
+      history.replaceState(null, '', '/app/');
   }
   return <Button icon="log-out" label="Sign out" onPress={signOut} />;
 }

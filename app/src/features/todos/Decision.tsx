@@ -1,5 +1,6 @@
 import { reason as reasonRule } from '@pacemark/domain/contract/fields';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { useIsOnline } from '@/api/connection';
 import { useWrite } from '@/api/writes';
 import { formatPercent } from '@/format/numbers';
@@ -48,26 +49,28 @@ export function Decision(props: DecisionProps) {
   return (
     <>
       {isOnline ? (
-        <ButtonRow>
-          {rejectLabel && (
-            <Button
-              flat
-              label={rejectLabel}
-              className={SHARE_ROW}
-              onPress={() => setRejecting(true)}
-            />
-          )}
-          {canApprove && (
-            <Button
-              flat
-              primary
-              label={approveLabel}
-              className={SHARE_ROW}
-              busy={approval.isPending}
-              onPress={approve}
-            />
-          )}
-        </ButtonRow>
+        <View className="w-full max-w-[420px] self-end">
+          <ButtonRow>
+            {rejectLabel && (
+              <Button
+                flat
+                label={rejectLabel}
+                className={SHARE_ROW}
+                onPress={() => setRejecting(true)}
+              />
+            )}
+            {canApprove && (
+              <Button
+                flat
+                primary
+                label={approveLabel}
+                className={SHARE_ROW}
+                busy={approval.isPending}
+                onPress={approve}
+              />
+            )}
+          </ButtonRow>
+        </View>
       ) : (
         <Button flat disabled icon="wifi-off" label="Reconnect to approve" onPress={approve} />
       )}

@@ -28,7 +28,8 @@ export function TodosScreen() {
         </View>
       )}
       empty={
-        !ready.data?.length && (
+        !ready.data?.length &&
+        !ready.error && (
           <EmptyState
             icon="check"
             accent="green"
@@ -37,7 +38,7 @@ export function TodosScreen() {
           />
         )
       }
-      footer={<ReadyToScore read={ready} />}
+      footer={todos.data && <ReadyToScore read={ready} />}
     />
   );
 }

@@ -1,4 +1,3 @@
-import { AppraisalScreen } from '@/features/appraisal/AppraisalScreen';
 import type { DrillDownParams } from '@/features/insights/drill-down';
 import { PeopleScreen, type PeopleParams } from '@/features/insights/lists/PeopleScreen';
 import {
@@ -29,7 +28,6 @@ export type InsightScreens = {
   TeamScorers: ScorersParams;
   Member: { id: string };
   MemberWeek: WeekParams;
-  Appraisal: { id: string };
 };
 
 export const insightScreens: ScreenTable<InsightScreens> = {
@@ -47,10 +45,4 @@ export const insightScreens: ScreenTable<InsightScreens> = {
   TeamScorers: { component: ScorersScreen, path: 'teams/:id/scorers', title: 'Scorers' },
   Member: { component: MemberScreen, path: 'people/:id', title: 'Member profile' },
   MemberWeek: { component: MemberWeekScreen, path: 'people/:id/weeks/:week', title: 'Week' },
-  Appraisal: {
-    component: AppraisalScreen,
-    path: 'plans/:id/score',
-    title: 'Appraisal',
-    form: true,
-  },
 };

@@ -11,7 +11,7 @@ export type OrganisationScreens = {
 
 export const organisationScreens: ScreenTable<OrganisationScreens> = {
   TeamTree: { component: TeamTreeScreen, path: 'settings/teams', title: 'Departments and groups' },
-  Roles: { component: RolesScreen, path: 'roles', title: 'Roles' },
+  Roles: { component: RolesScreen, path: 'roles', title: 'People and roles' },
   RolePermissions: {
     component: RolePermissionsScreen,
     path: 'settings/permissions',

@@ -1,3 +1,4 @@
+import { AppraisalScreen } from '@/features/appraisal/AppraisalScreen';
 import {
   EditPlanScreen,
   NewPlanScreen,
@@ -10,10 +11,17 @@ export type PlanScreens = {
   NewPlan: NewPlanParams | undefined;
   Plan: { id: string };
   EditPlan: { id: string };
+  Appraisal: { id: string };
 };
 
 export const planScreens: ScreenTable<PlanScreens> = {
   NewPlan: { component: NewPlanScreen, path: 'plans/new', title: 'New plan', form: true },
   Plan: { component: PlanScreen, path: 'plans/:id', title: 'Plan' },
   EditPlan: { component: EditPlanScreen, path: 'plans/:id/edit', title: 'Edit plan', form: true },
+  Appraisal: {
+    component: AppraisalScreen,
+    path: 'plans/:id/score',
+    title: 'Appraisal',
+    form: true,
+  },
 };

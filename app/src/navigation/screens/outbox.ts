@@ -1,5 +1,0 @@
-import type { ScreenTable } from '../screen-table';
-
-export type OutboxScreens = Record<never, never>;
-
-export const outboxScreens: ScreenTable<OutboxScreens> = {};

@@ -1,0 +1,64 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { setStringAsync } from 'expo-clipboard';
+import { followLiveUpdates } from '@/api/live';
+import { send } from '@/api/outbox/outbox';
+import { sessionStore } from '@/api/session';
+import { ServerAddressSheet } from '@/features/auth/ServerAddressSheet';
+import { MeetingsScreen } from '@/features/meetings/MeetingsScreen';
+import { InviteSheet } from '@/features/organisation/InviteSheet';
+import { pageOf } from './support/records';
+import { renderScreen, serve, SERVER } from './support/render';
+
+jest.mock('expo-file-system', () => require('./support/file-system'));
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+
+test('an invite’s code and link go to the clipboard', async () => {
+  await renderScreen(<InviteSheet team={{ id: 'sales', name: 'Sales' }} onClose={() => {}} />);
+  await press('Copy code');
+  await press('Copy link');
+  expect(setStringAsync.mock.calls).toEqual([
+    ['ACDEFGHJ'],
+    [`${SERVER}/app/join?code=ACDEFGHJ&team=sales`],
+  ]);
+});
+
+test('changing the server asks first while something is unsent', async () => {
+  serve({ 'GET /server': {} });
+  await renderScreen(<ServerAddressSheet onClose={() => {}} />);
+  await act(async () => {
+    onlineManager.setOnline(false);
+    await send({ kind: 'comment', planId: 'plan', planTitle: 'Renewals', text: 'Soon' });
+  });
+  await fireEvent.changeText(screen.getByLabelText('Address'), '127.0.0.1:4800');
+  await press('Connect');
+  expect(await screen.findByText('1 item has not been sent')).toBeOnTheScreen();
+  await press('Cancel');
+  expect(sessionStore.get().server).toBe(SERVER);
+
+  await press('Connect');
+  await press('Change anyway');
+  await waitFor(() =>
+    expect(sessionStore.get()).toEqual({ server: 'http://127.0.0.1:4800', account: null }),
+  );
+});
+
+test('whenever the live socket is ready again, the screen is read again', async () => {
+  const sockets = [];
+  globalThis.WebSocket = jest.fn(function () {
+    sockets.push(Object.assign(this, { close() {} }));
+  });
+  const requests = serve({ 'GET /meetings': pageOf([]) });
+  await renderScreen(<MeetingsScreen />);
+  const stop = followLiveUpdates(SERVER, 'token');
+  const data = JSON.stringify({ type: 'ready', ids: [], personal: true });
+  for (const connection of [0, 1]) {
+    await waitFor(() => expect(sockets).toHaveLength(connection + 1), { timeout: 5000 });
+    sockets[connection].onmessage({ data });
+    await waitFor(() => expect(requests).toHaveLength(connection + 2));
+    sockets[connection].onclose({ code: 1006 });
+  }
+  stop();
+});
