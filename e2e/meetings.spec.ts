@@ -57,8 +57,9 @@ test('reminder preferences are saved from Settings', async ({ open, company }) =
   const digest = page.getByRole('checkbox', { name: /^Daily digest/ });
   await digest.click();
   await expect(digest).toBeChecked({ checked: !dailyDigest });
-  await page.getByRole('radio', { name: '0', exact: true }).click();
-  await expect(text(page, 'On its last day')).toBeVisible();
+  await button(page, /^When a plan of mine/).click();
+  await page.getByRole('radio', { name: 'On its last day' }).click();
+  await expect(button(page, /^When a plan of mine.*On its last day/)).toBeVisible();
   await expectAccessible(page);
   expect((await company.ivo.get('/me')).reminderPrefs).toEqual({
     dailyDigest: !dailyDigest,
