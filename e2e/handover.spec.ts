@@ -4,6 +4,7 @@ import { approveTodo } from './support/steps.ts';
 test('plan handover: once Mara accepts, the plan is under her Mine', async ({ open, company }) => {
   const plan = await company.activePlan();
   const ivo = await open(company.ivo, `plans/${plan.id}`);
+  await expect(button(ivo, 'Report progress')).toBeInViewport();
   await button(ivo, 'Hand over plan').click();
   await button(sheet(ivo), /^Mara/).click();
   await expect(text(ivo, /^Offered to Mara/)).toBeVisible();
