@@ -9,11 +9,18 @@ export interface Caller {
 interface Parts {
   params?: Record<string, string>;
   query?: Record<string, string>;
-  body?: unknown;
+  body?: object;
 }
 
 /** The server answered, and not with 200. */
 export class Refused extends Error {}
+
+export function partsOf<Key extends RouteKey>(route: Key, request: RequestOf<Key>) {
+  const { params, query, body } = request as Parts;
+  const [method, pattern = ''] = route.split(' ');
+  const path = pattern.replace(/:(\w+)/g, (_match, name: string) => params?.[name] ?? '');
+  return { method, path: `${path}?${new URLSearchParams(query).toString()}`, body };
+}
 
 export async function call<Key extends RouteKey>(
   { url }: { url: string },
@@ -21,10 +28,8 @@ export async function call<Key extends RouteKey>(
   route: Key,
   request: RequestOf<Key>,
 ): Promise<ResponseOf<Key>> {
-  const { params, query, body } = request as Parts;
-  const [method, pattern = ''] = route.split(' ');
-  const path = pattern.replace(/:(\w+)/g, (_match, name: string) => params?.[name] ?? '');
-  const response = await fetch(`${url}${path}?${new URLSearchParams(query).toString()}`, {
+  const { method, path, body } = partsOf(route, request);
+  const response = await fetch(url + path, {
     method,
     headers: {
       'content-type': 'application/json',
