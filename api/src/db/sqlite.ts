@@ -49,6 +49,8 @@ export function openSqlite(file: string): Store {
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
+  // Each checkpoint waits for the disk twice more, so they are made seldom: every 16 MB.
+  connection.pragma('wal_autocheckpoint = 4000');
   // Keeps what undoes a savepoint off the disk.
   connection.pragma('temp_store = MEMORY');
   const database = withStatementCache(connection);

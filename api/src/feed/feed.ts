@@ -4,6 +4,7 @@ import type { Page, PageQuery } from '@pacemark/domain/contract/fields';
 import { amountScale } from '@pacemark/domain/decimal';
 import { actorOf, nameOf, type Context } from '../core/context.ts';
 import { mapPage, pageFrom } from '../core/paging.ts';
+import { literal } from '../db/expressions.ts';
 import { sharingOf } from '../plans/editing.ts';
 import { visibleToViewer } from '../plans/visibility.ts';
 import { likeTargetOf, loadLikes } from './likes.ts';
@@ -28,7 +29,8 @@ export async function listFeed(
   if (cursor) events = events.where('event.id', '<', cursor);
   const rows = await events
     .orderBy('event.id', 'desc')
-    .limit(limit + 1)
+    // With a parameter here, PostgreSQL plans these joins anew on every request.
+    .limit(literal(limit + 1))
     .execute();
   const page = pageFrom(rows, limit);
   const likesOf = await loadLikes(ctx, page.items.map(likeTargetOf));

@@ -10,7 +10,7 @@ import type { Services } from '../core/services.ts';
 const BROADCAST_EVERY_MS = 100;
 const MOST_IDS = 50;
 /** How long onlookers take to read lists and figures again: this for each, and at least the second. */
-const CATCH_UP_MS = { each: 20, least: 800 };
+const CATCH_UP_MS = { each: 50, least: 800 };
 const SERVICE_RESTART = 1012;
 
 interface Listener {

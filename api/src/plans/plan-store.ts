@@ -1,16 +1,25 @@
+import type { UpdateObject } from 'kysely';
 import type { OrgContext } from '../core/context.ts';
-import type { PlanRow } from '../db/tables.ts';
+import type { PlanRow, Tables } from '../db/tables.ts';
 import { lapseHandovers } from '../handovers/handover-store.ts';
 import { recordHistory, type Happening } from './history.ts';
 import { markRevised } from './revisions.ts';
 import { routePlans } from './routing.ts';
 
 /** Writes to a plan's row, and returns the plan as it then is. */
-export async function updatePlanRow(ctx: OrgContext, plan: PlanRow, change: Partial<PlanRow>) {
-  const stamped = { updatedAt: ctx.now, ...change };
-  await ctx.db.updateTable('plans').set(stamped).where('id', '=', plan.id).execute();
+export async function updatePlanRow(
+  ctx: OrgContext,
+  id: string,
+  change: UpdateObject<Tables, 'plans'>,
+): Promise<PlanRow> {
+  const plan = await ctx.db
+    .updateTable('plans')
+    .set({ updatedAt: ctx.now, ...change })
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
   await markRevised(ctx, [plan]);
-  return { ...plan, ...stamped };
+  return plan;
 }
 
 /** Changes a plan in a way that can alter who decides or sees it, and follows that through. */
@@ -20,7 +29,7 @@ export async function changePlan(
   change: Partial<PlanRow>,
   happening?: Omit<Happening, 'plan'>,
 ): Promise<void> {
-  const changed = await updatePlanRow(ctx, plan, change);
+  const changed = await updatePlanRow(ctx, plan.id, change);
   if (happening) await recordHistory(ctx, [{ ...happening, plan: changed }]);
   await routePlans(ctx, [plan.id]);
   await lapseHandovers(ctx, plan.id);

@@ -10,10 +10,10 @@ import { postToFeed, removeFromFeed } from '../feed/feed-store.ts';
 import { recordHistory } from '../plans/history.ts';
 import { pacingOf } from '../plans/plan-list.ts';
 import { changePlan, loadIndicators } from '../plans/plan-store.ts';
-import { announcePlan, loadPlan, loadVisiblePlan } from '../plans/visibility.ts';
+import { announcePlan, loadVisiblePlan } from '../plans/visibility.ts';
 import { isScoreSent } from '../scores/score-store.ts';
 import type { TodoDecider } from '../todos/decider.ts';
-import { recalculatePlan } from './recalculate.ts';
+import { countReport } from './counting.ts';
 
 async function decide(
   ctx: Context,
@@ -22,20 +22,23 @@ async function decide(
   change: Pick<ReportRow, 'status'> & { reason?: string; decidedAt?: number },
 ) {
   const actorId = ctx.viewer.id;
-  const { planId, reporterId } = await ctx.db
+  const was = kind === 'reportTakenBack' ? 'approved' : 'pending';
+  const report = await ctx.db
     .updateTable('reports')
     .set({ ...change, reviewerId: actorId })
     .where('id', '=', reportId)
-    .returning(['planId', 'reporterId'])
+    .where('status', '=', was)
+    .returningAll()
     .executeTakeFirstOrThrow();
-  const plan = await recalculatePlan(ctx, await loadPlan(ctx, planId));
-  const selfApproved = change.status === 'approved' && [reporterId, plan.ownerId].includes(actorId);
+  const plan = await countReport(ctx, report, was);
+  const selfApproved =
+    change.status === 'approved' && [report.reporterId, plan.ownerId].includes(actorId);
   await recordHistory(ctx, [
     { kind, plan, actorId, reportId, reason: change.reason, selfApproved },
   ]);
   // A former owner's report can have a reviewer who saw the plan for that report alone.
   await (actorId === plan.approverId ? announcePlan(ctx, plan) : changePlan(ctx, plan, {}));
-  return { planId, progress: pointScale.fromScaled(plan.progress) };
+  return { planId: plan.id, progress: pointScale.fromScaled(plan.progress) };
 }
 
 export const reportDecider: TodoDecider<'reportApproval'> = {

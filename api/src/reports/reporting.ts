@@ -10,7 +10,7 @@ import { newId } from '../core/ids.ts';
 import type { PlanRow, ReportRow } from '../db/tables.ts';
 import { announcePlan, loadVisiblePlan } from '../plans/visibility.ts';
 import { openTodos } from '../todos/todo-store.ts';
-import { recalculatePlan } from './recalculate.ts';
+import { countReport } from './counting.ts';
 
 async function checkRoom({ db }: Context, report: ReportRow): Promise<void> {
   const indicator = await db
@@ -62,7 +62,7 @@ export async function createReport(
   for (const id of input.attachmentIds ?? []) {
     await attach(ctx, id, { ownerRef: report.id, planId }, 'attachmentIds');
   }
-  await recalculatePlan(ctx, plan, { quietSince: laterDate(plan.quietSince ?? '', ctx.today) });
+  await countReport(ctx, report, null, { quietSince: laterDate(plan.quietSince ?? '', ctx.today) });
   // The reporter owns the plan, so the report goes wherever the plan's decisions go.
   await openTodos(ctx, 'reportApproval', report.id, [plan.approverId], planId);
   await announcePlan(ctx, plan);

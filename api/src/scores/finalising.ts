@@ -3,7 +3,7 @@ import { literal } from '../db/expressions.ts';
 import type { ScoreRow } from '../db/tables.ts';
 import { recordHistory } from '../plans/history.ts';
 import { updatePlanRow } from '../plans/plan-store.ts';
-import { announcePlan, loadPlan } from '../plans/visibility.ts';
+import { announcePlan } from '../plans/visibility.ts';
 import { dropTodos } from '../todos/todo-store.ts';
 
 /** Makes a sent score final: by the member's reply now, or without one at its deadline. */
@@ -12,8 +12,7 @@ export async function finaliseScore(ctx: OrgContext, score: ScoreRow, reply: str
   const change = { status: 'final', reply, finalAt: at } as const;
   await ctx.db.updateTable('scores').set(change).where('id', '=', score.id).execute();
   await dropTodos(ctx, [score.id]);
-  const closed = await loadPlan(ctx, score.planId);
-  const plan = await updatePlanRow(ctx, closed, { status: 'scored', updatedAt: at });
+  const plan = await updatePlanRow(ctx, score.planId, { status: 'scored', updatedAt: at });
   const actorId = reply === null ? null : score.memberId;
   await recordHistory(ctx, [{ kind: 'scored', plan, actorId, at }]);
   await announcePlan(ctx, plan);
