@@ -80,105 +80,106 @@ test('invite: the code is replaced and copied, and a team’s link reaches its l
   await expect(text(newcomer, 'Noor Aziz · North')).toBeVisible();
 });
 
-test('the tree: a team is added, moved and deleted, and a cycle is refused', async ({
-  open,
-  company,
-}) => {
-  const page = await open(company.owner, 'settings/teams');
-  await button(page, 'Add team').click();
-  await expect(field(page, 'Name')).toBeFocused();
-  await field(page, 'Name').fill('Academy');
-  await pick(page, 'Leader', 'Mara');
-  await expectAccessible(page);
-  await button(page, 'Save').click();
-
-  await button(page, /^Academy.*Led by Mara/s).click();
-  await page.getByRole('radio', { name: 'Group' }).click();
-  await pick(page, 'Part of', 'Support');
-  await button(page, 'Close').click();
-  await button(page, 'Keep editing').click();
-  await button(page, 'Save').click();
-  // Keyboards and screen readers meet the rows in the order shown.
-  await expect(button(page, /Led by/)).toHaveText([
-    /Acme/,
-    /Sales/,
-    /North/,
-    /Support/,
-    /AcademyGroup/,
-  ]);
-
-  await button(page, /^Support/).click();
-  await pick(page, 'Part of', 'Academy');
-  await button(page, 'Save').click();
-  await expect(text(page, /cannot go under itself/)).toBeVisible();
-  await button(page, 'Close').click();
-  await button(page, 'Discard').click();
-
-  await button(page, /^Academy/).click();
-  await button(page, 'Delete team').click();
-  await button(page, 'Delete').click();
-  await expectClosed(page);
-  await expect(button(page, /Led by/)).toHaveCount(4);
-});
-
-test('people: roles and teams change, a leaver goes and returns, and ownership passes on', async ({
-  open,
-  company,
-}) => {
-  const page = await open(company.owner, 'roles');
-  await button(page, /^Ivo/).click();
-  await checkbox(page, /^Plan administrator/).press('Space');
-  await pick(page, 'Department', 'Support');
-  await expectAccessible(page);
-  await button(page, 'Save').click();
-  await expect(button(page, /^Ivo/)).toContainText('Support · Plan administrator');
-
-  await button(page, /^Mara/).click();
-  await button(page, 'Deactivate').click();
-  await button(sheet(page), 'Deactivate').click();
-  await expect(button(page, /^Mara/)).toContainText('Deactivated');
-  expect((await company.mara.send('GET', '/me')).status).toBe(401);
-  await button(page, /^Mara/).click();
-  await button(page, 'Reactivate').click();
-  await expect(button(page, /^Mara/)).not.toContainText('Deactivated');
-
-  await button(page, /^Head/).click();
-  await button(page, 'Make owner').click();
-  await button(page, 'Pass it on').click();
-  await expect(button(page, /^Head/)).toContainText('Owner');
-
-  // The former owner still leads the top department, and now only reads.
-  await expect(text(page, 'Only the organisation’s owner changes these.')).toBeVisible();
-  await button(page, 'What each role may do').click();
-  const approve = page.getByRole('group', { name: 'Approve' });
-  await expect(approve.getByRole('img', { name: 'Leader: yes' })).toBeVisible();
-  await expect(page.getByRole('checkbox')).toHaveCount(0);
-  await expectAccessible(page);
-});
-
-test('the matrix moves to-dos, a name changes, and the next person starts at Home', async ({
-  open,
-  company,
-}) => {
+test('the owner keeps the organisation up from Settings', async ({ open, company }) => {
   await report(company.ivo, await company.activePlan(), 5);
-  const page = await open(company.owner, 'settings/permissions');
-  const row = (name: string) => page.getByRole('group', { name });
-  await checkbox(row('Approve'), 'Leader').click();
-  await checkbox(row('Create plans'), 'Member').click();
-  await expect(row('Edit the library').getByRole('checkbox')).toHaveCount(0);
-  await button(page, 'Save').click();
-  await expect(page.getByRole('tab', { name: 'To-do, 1 open' })).toBeVisible();
-  expect((await company.ivo.get('/me')).membership.permissions).toEqual(['plan.create']);
+  const page = await open(company.owner, 'settings');
 
-  await button(page, /^Name/).click();
-  await field(page, 'Name').fill('  Helen Marsh ');
-  await button(page, 'Save').click();
-  await expectClosed(page);
-  await openTab(page, 'Home');
-  await expect(text(page, 'Helen Marsh · Acme')).toBeVisible();
+  await test.step('a team is added, moved and deleted, and a cycle is refused', async () => {
+    await button(page, 'Departments and groups').click();
+    await button(page, 'Add team').click();
+    await expect(field(page, 'Name')).toBeFocused();
+    await field(page, 'Name').fill('Academy');
+    await pick(page, 'Leader', 'Mara');
+    await expectAccessible(page);
+    await button(page, 'Save').click();
 
-  await openTab(page, 'Settings');
-  await button(page, 'Sign out').click();
-  await signIn(page, company.ivo.email);
-  await expect(text(page, 'Ivo · North')).toBeVisible();
+    await button(page, /^Academy.*Led by Mara/s).click();
+    await page.getByRole('radio', { name: 'Group' }).click();
+    await pick(page, 'Part of', 'Support');
+    await button(page, 'Close').click();
+    await button(page, 'Keep editing').click();
+    await button(page, 'Save').click();
+    // Keyboards and screen readers meet the rows in the order shown.
+    await expect(button(page, /Led by/)).toHaveText([
+      /Acme/,
+      /Sales/,
+      /North/,
+      /Support/,
+      /AcademyGroup/,
+    ]);
+
+    await button(page, /^Support/).click();
+    await pick(page, 'Part of', 'Academy');
+    await button(page, 'Save').click();
+    await expect(text(page, /cannot go under itself/)).toBeVisible();
+    await button(page, 'Close').click();
+    await button(page, 'Discard').click();
+
+    await button(page, /^Academy/).click();
+    await button(page, 'Delete team').click();
+    await button(page, 'Delete').click();
+    await expectClosed(page);
+    await expect(button(page, /Led by/)).toHaveCount(4);
+    await button(page, 'Back').click();
+  });
+
+  await test.step('the matrix moves to-dos and permissions', async () => {
+    await button(page, 'Role permissions').click();
+    const row = (name: string) => page.getByRole('group', { name });
+    await checkbox(row('Approve'), 'Leader').click();
+    await checkbox(row('Create plans'), 'Member').click();
+    await expect(row('Edit the library').getByRole('checkbox')).toHaveCount(0);
+    await button(page, 'Save').click();
+    await expect(page.getByRole('tab', { name: 'To-do, 1 open' })).toBeVisible();
+    expect((await company.ivo.get('/me')).membership.permissions).toEqual(['plan.create']);
+  });
+
+  await test.step('roles and teams change, a leaver goes and returns, and ownership passes on', async () => {
+    await button(page, 'People and roles').click();
+    await button(page, /^Ivo/).click();
+    await checkbox(page, /^Plan administrator/).press('Space');
+    await pick(page, 'Department', 'Support');
+    await expectAccessible(page);
+    await button(page, 'Save').click();
+    await expect(button(page, /^Ivo/)).toContainText('Support · Plan administrator');
+
+    await button(page, /^Mara/).click();
+    await button(page, 'Deactivate').click();
+    await button(sheet(page), 'Deactivate').click();
+    await expect(button(page, /^Mara/)).toContainText('Deactivated');
+    expect((await company.mara.send('GET', '/me')).status).toBe(401);
+    await button(page, /^Mara/).click();
+    await button(page, 'Reactivate').click();
+    await expect(button(page, /^Mara/)).not.toContainText('Deactivated');
+
+    await button(page, /^Head/).click();
+    await button(page, 'Make owner').click();
+    await button(page, 'Pass it on').click();
+    await expect(button(page, /^Head/)).toContainText('Owner');
+
+    // The former owner still leads the top department, and now only reads.
+    await expect(text(page, 'Only the organisation’s owner changes these.')).toBeVisible();
+    await button(page, 'What each role may do').click();
+    const approve = page.getByRole('group', { name: 'Approve' });
+    await expect(approve.getByRole('img', { name: 'Leader: no' })).toBeVisible();
+    await expect(approve.getByRole('img', { name: 'Owner: yes' })).toBeVisible();
+    await expect(page.getByRole('checkbox')).toHaveCount(0);
+    await expectAccessible(page);
+    await button(page, 'Back').click();
+    await openTab(page, 'Settings');
+  });
+
+  await test.step('a name changes, and the next person starts at Home', async () => {
+    await button(page, /^Name/).click();
+    await field(page, 'Name').fill('  Helen Marsh ');
+    await button(page, 'Save').click();
+    await expectClosed(page);
+    await openTab(page, 'Home');
+    await expect(text(page, 'Helen Marsh · Acme')).toBeVisible();
+
+    await openTab(page, 'Settings');
+    await button(page, 'Sign out').click();
+    await signIn(page, company.ivo.email);
+    await expect(text(page, 'Ivo · Support')).toBeVisible();
+  });
 });

@@ -73,6 +73,15 @@ test('Submit sends what was typed and picked, as it was understood', async () =>
   ]);
 });
 
+test('a number that could mean two things is told below its indicator, until it is put right', async () => {
+  await openFilled();
+  await type('Target', '1,234');
+  await press('Submit');
+  expect(await screen.findByText(/^Target: /)).toBeOnTheScreen();
+  await type('Target', '1234');
+  await waitFor(() => expect(screen.queryByText(/^Target: /)).toBeNull());
+});
+
 test('an end before the start is told at its field', async () => {
   const requests = await openFilled();
   await pickDate(/^End date/, new Date(2027, 1, 14));

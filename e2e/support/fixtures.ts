@@ -66,7 +66,8 @@ export const openTab = (page: Page, name: string) => page.getByRole('tab', { nam
 
 export async function expectAccessible(page: Page) {
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  // There are no frames, and this mode spares opening a second page.
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   const found = violations.flatMap(({ id, nodes }) =>
     nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),
   );

@@ -72,7 +72,7 @@ export function Button(props: ButtonProps) {
 export function ButtonRow({ children }: { children: ReactNode }) {
   return <View className="flex-row flex-wrap gap-3">{children}</View>;
 }
-export const SHARE_ROW = 'grow basis-[120px]';
+export const SHARE_ROW = 'grow basis-[112px]';
 
 interface SmallButtonProps {
   label: string;

@@ -7,6 +7,8 @@ import { Text } from './Text';
 export interface FieldProps {
   label: string;
   error?: string | undefined;
+  /** The form shows the error itself, where there is more room than under this field. */
+  errorElsewhere?: boolean;
   hint?: string | undefined;
   className?: string;
 }
@@ -24,6 +26,7 @@ export function FieldError({ message }: { message: string | undefined }) {
 export function Field({
   label,
   error,
+  errorElsewhere,
   hint,
   className = '',
   children,
@@ -34,7 +37,7 @@ export function Field({
         {label}
       </Text>
       {children}
-      <FieldError message={error} />
+      {!errorElsewhere && <FieldError message={error} />}
       {hint && !error ? <Text variant="detail">{hint}</Text> : null}
     </View>
   );
@@ -49,9 +52,10 @@ const THREE_LINES = 90;
 
 export type TextFieldProps = FieldProps & TextInputProps & { ref?: Ref<TextInput> };
 
-export function TextField({ label, error, hint, className, ...input }: TextFieldProps) {
+export function TextField(props: TextFieldProps) {
+  const { label, error, errorElsewhere, hint, className, ...input } = props;
   return (
-    <Field label={label} error={error} hint={hint} className={className}>
+    <Field {...{ label, error, errorElsewhere, hint, className }}>
       <TextInput
         aria-label={label}
         aria-invalid={Boolean(error)}

@@ -14,16 +14,19 @@ import { Text } from './Text';
 
 const hosts = createStore<string[]>([]);
 
+type HostProps = { overSheet?: boolean };
+
 /** Clear of the tab bar, a floating button and a form's footer. */
 const ABOVE_BUTTONS = 140;
 
-/** Success shows low, off the title. Failure shows high, off the fields that need putting right. */
-function CurrentToast() {
+/** Success shows low, off the title. A failure, or anything over a sheet, shows high, off the fields. */
+function CurrentToast({ overSheet }: HostProps) {
   const toast = useStore(toastStore);
   const column = useColumn('form');
   const { top, bottom } = useSafeAreaInsets();
   if (!toast) return null;
-  if (toast.kind === 'failure') {
+  const failed = toast.kind === 'failure';
+  if (failed || overSheet) {
     return (
       <View
         role="alert"
@@ -31,7 +34,7 @@ function CurrentToast() {
         className="absolute"
         style={[column, { top: top + 8 }]}
       >
-        <Notice accent="red" icon="alert-circle">
+        <Notice accent={failed ? 'red' : 'green'} icon={failed ? 'alert-circle' : 'check'}>
           {toast.message}
         </Notice>
       </View>
@@ -45,10 +48,10 @@ function CurrentToast() {
     >
       <View
         role="alert"
-        className="max-w-full flex-row items-center gap-2 self-center rounded-sheet border-2 border-paper bg-ink px-4 py-2.5"
+        className="max-w-full flex-row items-center gap-2 self-center rounded-sheet border border-edge bg-green px-4 py-2.5"
       >
-        <Icon name="check" size={18} tone="paper" />
-        <Text tone="paper" className="shrink">
+        <Icon name="check" size={18} tone="onAccent" />
+        <Text strong tone="onAccent" className="shrink">
           {toast.message}
         </Text>
       </View>
@@ -86,7 +89,7 @@ function CurrentQuestion() {
 }
 
 /** Shows toasts and questions. A modal covers all else, so each has a host, and the newest shows. */
-export function OverlayHost() {
+export function OverlayHost(props: HostProps) {
   const id = useId();
   useEffect(() => {
     hosts.set([...hosts.get(), id]);
@@ -95,7 +98,7 @@ export function OverlayHost() {
   if (useStore(hosts).at(-1) !== id) return null;
   return (
     <>
-      <CurrentToast />
+      <CurrentToast {...props} />
       <CurrentQuestion />
     </>
   );

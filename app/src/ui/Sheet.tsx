@@ -106,7 +106,7 @@ export function Sheet({ title, onClose, dirty, header, children, footer }: Props
           </View>
         </Animated.View>
       </KeyboardAvoidingView>
-      <OverlayHost />
+      <OverlayHost overSheet />
     </Layer>
   );
 }

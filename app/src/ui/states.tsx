@@ -60,6 +60,10 @@ export function Unloaded({ read, skeleton }: { read: Read<unknown>; skeleton?: R
     const hint = 'This has not been saved on this device. It loads when you reconnect.';
     return <EmptyState icon="wifi-off" title="Not available offline" hint={hint} />;
   }
+  if (error?.status === 404) {
+    const hint = 'It may have been deleted, or the link may be wrong.';
+    return <EmptyState icon="search" title={error.message} hint={hint} />;
+  }
   if (error && !error.isPassing) return <EmptyState icon="lock" title={error.message} />;
   if (error) {
     return (

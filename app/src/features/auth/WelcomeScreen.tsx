@@ -41,7 +41,8 @@ const SCHEMAS = {
 };
 
 function EntryForm({ me, invite }: { me: Me; invite: Invite | null }) {
-  const [way, setWay] = useState<Way>(me.canCreateOrganisation && !invite ? 'create' : 'join');
+  const meansToJoin = !me.canCreateOrganisation || invite !== null || me.joinRequest !== null;
+  const [way, setWay] = useState<Way>(meansToJoin ? 'join' : 'create');
   const form = useForm({
     defaultValues: { displayName: me.displayName, name: '', inviteCode: invite?.inviteCode ?? '' },
     resolver: zodResolver(SCHEMAS[way] as typeof SCHEMAS.create),

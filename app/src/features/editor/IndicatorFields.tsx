@@ -18,6 +18,8 @@ import { Text } from '@/ui/Text';
 import { copiesOf, isBlank, toggleCopy } from './library-copies';
 import { blankIndicator, remainingWeight, typedWeights, type PlanForm } from './plan-form';
 
+const NARROW_FIELDS = { target: 'Target', unit: 'Unit', weight: 'Weight' };
+
 function IndicatorCard({
   form,
   index,
@@ -28,6 +30,7 @@ function IndicatorCard({
   onRemove: () => void;
 }) {
   const { control } = form;
+  const errors = useFormState({ control, name: `indicators.${index}` }).errors.indicators?.[index];
   return (
     <Card accent="well" face="gap-3 bg-card p-4" testID={`indicator-${index}`}>
       <View className="-mr-2 flex-row gap-1">
@@ -35,7 +38,7 @@ function IndicatorCard({
           control={control}
           name={`indicators.${index}.name`}
           label="What to measure"
-          placeholder="Customer visits"
+          placeholder="e.g. Customer visits"
           className="flex-1"
         />
         <View className="pt-6">
@@ -52,13 +55,15 @@ function IndicatorCard({
           control={control}
           name={`indicators.${index}.target`}
           label="Target"
+          errorElsewhere
           className="flex-1"
         />
         <FormText
           control={control}
           name={`indicators.${index}.unit`}
           label="Unit"
-          placeholder="optional"
+          errorElsewhere
+
           autoCapitalize="none"
           className="flex-1"
         />
@@ -66,9 +71,14 @@ function IndicatorCard({
           control={control}
           name={`indicators.${index}.weight`}
           label="Weight"
+          errorElsewhere
           className="flex-1"
-        />
+        />{' '}
       </View>
+      {Object.entries(NARROW_FIELDS).map(([name, label]) => {
+        const message = errors?.[name as keyof typeof NARROW_FIELDS]?.message;
+        return <FieldError key={name} message={message && `${label}: ${message}`} />;
+      })}
     </Card>
   );
 }

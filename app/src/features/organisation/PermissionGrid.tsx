@@ -23,7 +23,7 @@ function Cell({ role, isHeld, onPress }: { role: Role; isHeld: boolean; onPress?
       maxFontSizeMultiplier={LARGEST_SCALE}
       className="text-center"
     >
-      {name.replace('administrator', 'admin')}
+      {name.replace(' administrator', '\nadmin')}
     </Text>
   );
   if (!onPress) {

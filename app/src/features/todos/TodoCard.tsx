@@ -44,7 +44,11 @@ export function TodoCard({ todo, says, detail, onOpen, children, ...decision }: 
         onPress={onOpen}
       />
       {children}
-      <Decision todoId={todo.id} {...decision} />
+      <Decision
+        {...decision}
+        todoId={todo.id}
+        subject={dotted(`${todo.actor.displayName} ${says} ${decision.subject}`, detail)}
+      />
     </Card>
   );
 }
