@@ -198,7 +198,7 @@ test('mistakes can be undone: withdraw, edit, delete, and take back', async ({ o
   await expect(page.getByRole('heading', { name: 'Second thoughts' })).toBeVisible();
   await button(page, 'Delete').click();
   await button(page, 'Delete plan').click();
-  await expect(page.getByRole('heading', { name: 'Home' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Plans' })).toBeVisible();
 
   const plan = await company.activePlan([[100, 100]]);
   await report(ivo, plan, 500);

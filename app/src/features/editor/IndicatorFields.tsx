@@ -73,7 +73,7 @@ function IndicatorCard({
           label="Weight"
           errorElsewhere
           className="flex-1"
-        />{' '}
+        />
       </View>
       {Object.entries(NARROW_FIELDS).map(([name, label]) => {
         const message = errors?.[name as keyof typeof NARROW_FIELDS]?.message;

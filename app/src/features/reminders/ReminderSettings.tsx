@@ -71,7 +71,7 @@ export function ReminderSettings() {
       </RowGroup>
       <Text variant="detail">
         The digest and plan reminders arrive even when the app is closed. A new to-do can notify you
-        only while the app runs, or when you next open it.{' '}
+        only while the app runs, or when you next open it.
       </Text>
       {isChoosing && (
         <Sheet title="Remind me of a plan" onClose={() => setChoosing(false)}>
