@@ -1,3 +1,5 @@
+import { DEFAULT_MATRIX } from '@pacemark/domain/permissions';
+import { getActionFromState } from '@react-navigation/native';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { onlineManager } from '@tanstack/react-query';
 import { setStringAsync } from 'expo-clipboard';
@@ -7,10 +9,14 @@ import { sessionStore } from '@/api/session';
 import { ServerAddressSheet } from '@/features/auth/ServerAddressSheet';
 import { MeetingsScreen } from '@/features/meetings/MeetingsScreen';
 import { InviteSheet } from '@/features/organisation/InviteSheet';
-import { pageOf } from './support/records';
-import { renderScreen, serve, SERVER } from './support/render';
+import { RolePermissionsScreen } from '@/features/organisation/RolePermissionsScreen';
+import { SettingsScreen } from '@/features/settings/SettingsScreen';
+import { linking } from '@/navigation/routes';
+import { me, pageOf } from './support/records';
+import { renderScreen, serve, SERVER, writesOf } from './support/render';
 
 jest.mock('expo-file-system', () => require('./support/file-system'));
+jest.mock('expo-linking', () => ({ createURL: () => 'pacemark:///' }));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
@@ -64,4 +70,31 @@ test('whenever the live socket is ready again, the screen is read again', async 
     sockets[connection].onclose({ code: 1006 });
   }
   stop();
+});
+
+test('Settings saves when a plan’s reminder comes', async () => {
+  const requests = serve({ 'PATCH /me': me });
+  await renderScreen(<SettingsScreen />);
+  await press(/When a plan of mine is ending/);
+  await fireEvent.press(screen.getByRole('radio', { name: 'On its last day' }));
+  await waitFor(() => expect(screen.queryByRole('radio')).toBeNull());
+  expect(writesOf(requests)).toMatchObject([{ body: { reminderPrefs: { dueSoonDays: 0 } } }]);
+});
+
+test('a leader reads the matrix, and can change nothing', async () => {
+  const items = Object.entries(DEFAULT_MATRIX).map(([role, perms]) => ({ role, perms }));
+  serve({ 'GET /roles': { items } });
+  await renderScreen(<RolePermissionsScreen />);
+  expect(await screen.findAllByLabelText('Leader: yes')).toHaveLength(4);
+  expect(screen.queryByRole('checkbox')).toBeNull();
+});
+
+test('a link opens over its own tab, or over whatever is open already', () => {
+  const state = linking.getStateFromPath('app/plans/renewals', linking.config);
+  const plan = { name: 'Plan', params: { id: 'renewals' } };
+  expect(state.routes).toMatchObject([{ state: { routes: [{ name: 'Plans' }] } }, plan]);
+  expect(getActionFromState(state, linking.config)).toMatchObject({
+    type: 'NAVIGATE',
+    payload: plan,
+  });
 });

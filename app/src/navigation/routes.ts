@@ -44,6 +44,8 @@ export const linking: LinkingOptions<RootParams> = {
   prefixes: [createURL('/'), 'pacemark://'],
   config: {
     path: 'app',
+    // So that a link which arrives while the app runs adds a screen, and closes none.
+    initialRouteName: 'Tabs',
 
     screens: {
       Tabs: { screens: Object.fromEntries(TABS.map(({ name, path }) => [name, path])) },
@@ -53,7 +55,7 @@ export const linking: LinkingOptions<RootParams> = {
   // A linked screen opens over its own tab, so that Back leads there.
   getStateFromPath(path, config) {
     const state = getStateFromPath(path, config);
-    const [linked] = state?.routes ?? [];
+    const linked = state?.routes.at(-1);
     const tab = linked && stackedScreens[linked.name]?.tab;
     if (!tab) return state;
     return { index: 1, routes: [{ name: 'Tabs', state: { routes: [{ name: tab }] } }, linked] };
