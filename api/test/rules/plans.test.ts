@@ -126,3 +126,12 @@ test('a plan cannot be approved after its end date, and its approver is told wha
   expect(answer).toMatchObject({ status: 409, body: { detail: expect.stringMatching(/Reject/) } });
   await reject(lead, id);
 });
+
+test('Home prompts for a first plan only while there is none to see', async () => {
+  const { head, ivo, activePlan } = await startCompany();
+  expect((await head.get('/home')).nextStep).toMatchObject({ step: 'create' });
+  expect((await ivo.get('/home')).nextStep).toBeNull();
+  const plan = await activePlan();
+  expect((await head.get('/home')).nextStep).toBeNull();
+  expect((await ivo.get('/home')).nextStep).toMatchObject({ step: 'report', planId: plan.id });
+});
