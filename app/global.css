@@ -17,3 +17,11 @@ textarea:focus-visible {
   outline: 3px solid var(--alarm);
   outline-offset: -3px;
 }
+
+/* The navigator takes a covered screen out of the layout, which it then takes long to rebuild. */
+@supports (content-visibility: hidden) {
+  main [aria-hidden='true'][style*='display: none'] {
+    display: flex !important;
+    content-visibility: hidden;
+  }
+}

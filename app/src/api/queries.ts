@@ -1,5 +1,6 @@
 import type { Page } from '@pacemark/domain/contract/fields';
 import type { RequestOf, ResponseOf, RouteKey } from '@pacemark/domain/contract/index';
+import { NavigationContext } from '@react-navigation/native';
 import {
   infiniteQueryOptions,
   keepPreviousData,
@@ -7,10 +8,9 @@ import {
   useInfiniteQuery,
   useQuery,
 } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useContext, useMemo } from 'react';
 import { call, type ApiError } from './client';
 import type { AnyRequest } from './http';
-import { useIsInFront } from './screen-focus';
 
 type ReadKey = Extract<RouteKey, `GET ${string}`>;
 export type PagedKey = {
@@ -30,8 +30,8 @@ export interface Read<Data> {
   error: ApiError | null;
   /** No data yet, and none is coming until the connection is back. */
   isWaitingForNetwork: boolean;
-  /** When `data` was read, in milliseconds since 1970. */
-  readAt: number;
+  /** When `data` was read, in milliseconds since 1970. Who asks is drawn again after every read. */
+  readAt: () => number;
   refetch: () => Promise<unknown>;
 }
 
@@ -68,9 +68,13 @@ export function pagesQuery<Key extends PagedKey>(key: Key, request: RequestOf<Ke
 }
 
 function useShared({ enabled = true, keepPrevious }: ReadOptions) {
-  // A screen that is covered does not read again until it is back in front.
-  const subscribed = useIsInFront();
-  return { enabled, subscribed, placeholderData: keepPrevious ? keepPreviousData : undefined };
+  // A covered screen reads nothing until it is back in front; see `refreshStale`. Asking only
+  // when it matters spares drawing both screens again whenever one covers another.
+  const screen = useContext(NavigationContext);
+  return {
+    enabled: () => enabled && (screen?.isFocused() ?? true),
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+  };
 }
 
 /** What the server now refuses is not shown, even if it was read before. */
@@ -81,15 +85,16 @@ export function useApi<Key extends ReadKey>(
   request: RequestOf<Key>,
   options: ReadOptions = {},
 ): Read<ResponseOf<Key>> {
-  const { data, error, isPaused, dataUpdatedAt, refetch } = useQuery<ResponseOf<Key>>({
+  const query = useQuery<ResponseOf<Key>>({
     ...readQuery(key, request),
     ...(useShared(options) as object),
   });
+  const { data, error, isPaused, refetch } = query;
   return {
     data: isRefusal(error) ? undefined : data,
     error,
     isWaitingForNetwork: isPaused && data === undefined,
-    readAt: dataUpdatedAt,
+    readAt: () => query.dataUpdatedAt,
     refetch,
   };
 }
@@ -112,7 +117,7 @@ export function useApiPages<Key extends PagedKey>(
     firstPage: read?.pages[0],
     error,
     isWaitingForNetwork: pages.isPaused && data === undefined,
-    readAt: pages.dataUpdatedAt,
+    readAt: () => pages.dataUpdatedAt,
     refetch: pages.refetch,
     hasMore: hasNextPage,
     isLoadingMore: isFetchingNextPage,

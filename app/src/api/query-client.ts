@@ -8,6 +8,9 @@ declare module '@tanstack/react-query' {
   }
 }
 
+/** Live updates mark data stale; this only bounds how long a missed one can matter. */
+const STALE_AFTER_MS = 60_000;
+
 type AnyQuery = Pick<Query, 'queryKey'>;
 
 /** A read's key is `[route, request]`, and a list's `[route, request, 'pages']`. */
@@ -25,7 +28,8 @@ function forgetRecord(id: string): void {
     isRead(query) &&
     recordIdOf(query) !== id &&
     JSON.stringify([query.queryKey, query.state.data]).includes(`"${id}"`);
-  queryClient.removeQueries({ predicate, type: 'inactive' });
+  for (const query of queryClient.getQueryCache().findAll({ predicate, type: 'inactive' }))
+    query.reset();
   void queryClient.invalidateQueries({ predicate }, { cancelRefetch: false });
 }
 
@@ -41,8 +45,7 @@ export const queryClient: QueryClient = new QueryClient({
   }),
   defaultOptions: {
     queries: {
-      // Live updates mark data stale; this only bounds how long a missed one can matter.
-      staleTime: 60_000,
+      staleTime: STALE_AFTER_MS,
       // Reads are kept for offline use. `read-cache.ts` bounds them by size instead.
       gcTime: Infinity,
       retry: (failures, error) => failures < 1 && error instanceof ApiError && error.isPassing,
@@ -66,3 +69,10 @@ export const retryFailedReads = () =>
     type: 'active',
     predicate: ({ state }) => state.error instanceof ApiError && state.error.isPassing,
   });
+
+/** For a screen that has come to the front: reads what went stale while it was covered. */
+export const refreshStale = () =>
+  queryClient.refetchQueries(
+    { type: 'active', predicate: (query) => query.isStaleByTime(STALE_AFTER_MS) },
+    { cancelRefetch: false },
+  );

@@ -5,8 +5,9 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { memo, useState, type ComponentType } from 'react';
+import { memo, useMemo, useState, type ComponentType } from 'react';
 import { View } from 'react-native';
+import { refreshStale } from '@/api/query-client';
 import { Reminders } from '@/features/reminders/Reminders';
 import { useColors, useScheme } from '@/theme/colors';
 import { useIsWide } from '@/theme/layout';
@@ -56,6 +57,10 @@ export function Navigator() {
   const [isReady, setReady] = useState(false);
   const { paper } = useColors();
   const dark = useScheme() === 'dark';
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: paper } }),
+    [dark, paper],
+  );
   const isWide = useIsWide();
 
   function notePlace() {
@@ -64,6 +69,7 @@ export function Navigator() {
     const tab = TABS.find((each) => each.name === tabs?.routes[tabs.index ?? 0]?.name)?.name;
     setPlace({ tab: tab ?? 'Home', isForm: stackedScreens[name]?.form === true });
     setReady(true);
+    void refreshStale();
   }
   const bar = {
     current: place.tab,
@@ -74,7 +80,7 @@ export function Navigator() {
     <NavigationContainer
       ref={navigation}
       linking={linking}
-      theme={{ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: paper } }}
+      theme={theme}
       documentTitle={{ formatter: (options) => `${options?.title as string} · Pacemark` }}
       onReady={notePlace}
       onStateChange={notePlace}

@@ -1,7 +1,7 @@
 import { vars } from 'nativewind';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { useScheme } from './colors';
+import { useColorScheme, View } from 'react-native';
+import { SchemeContext } from './colors';
 import palette from './palette.json';
 
 const toVariables = (colors: Record<string, string>) =>
@@ -10,9 +10,12 @@ const variables = { light: toVariables(palette.light), dark: toVariables(palette
 
 /** Gives class names their colours. A modal needs its own, being outside the page on the web. */
 export function ThemeRoot({ children }: { children: ReactNode }) {
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   return (
-    <View className="flex-1" style={variables[useScheme()]}>
-      {children}
-    </View>
+    <SchemeContext value={scheme}>
+      <View className="flex-1" style={variables[scheme]}>
+        {children}
+      </View>
+    </SchemeContext>
   );
 }

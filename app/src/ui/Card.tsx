@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { Pressable, View, type PressableProps } from 'react-native';
-import Animated from 'react-native-reanimated';
 import { useColors, type Accent } from '@/theme/colors';
 import { tapFeedback } from './haptics';
+import { Moving } from './Moving';
 
 const SLAB_OFFSET = 5;
-const PRESS_MS = 60;
+const PRESS_TIME = '60ms';
 
 interface CardProps {
   children: ReactNode;
@@ -68,16 +68,16 @@ export function PressableCard({
       {...rest}
     >
       <Slab accent={accent} />
-      <Animated.View
+      <Moving
         style={{
           flexGrow: 1,
           transform: [{ translateX: shift }, { translateY: shift }],
           transitionProperty: 'transform',
-          transitionDuration: PRESS_MS,
+          transitionDuration: PRESS_TIME,
         }}
       >
         <View className={`${OUTLINE} ${face}`}>{children}</View>
-      </Animated.View>
+      </Moving>
     </Pressable>
   );
 }

@@ -9,7 +9,7 @@ import { planRequests } from '@/api/plan-reads';
 import { useApiPages } from '@/api/queries';
 import { LikeButton } from '@/features/feed/LikeButton';
 import { UnsentRows, useUnsentOf } from '@/features/outbox/UnsentItems';
-import { formatAgo } from '@/format/dates';
+import { useAgo } from '@/format/ago';
 import { Avatar } from '@/ui/Avatar';
 import { Button } from '@/ui/Button';
 import { FormText } from '@/ui/form';
@@ -28,7 +28,7 @@ function CommentRow({ comment }: { comment: Comment }) {
       <View className="-mb-2 flex-1">
         <Text>
           <Strong>{comment.author.displayName}</Strong>{' '}
-          <Text variant="detail">{formatAgo(comment.createdAt)}</Text>
+          <Text variant="detail">{useAgo(comment.createdAt)}</Text>
         </Text>
         <Text selectable>{comment.text}</Text>
         <LikeButton route="POST /comments/:id/like" id={comment.id} likes={comment.likes} />

@@ -2,7 +2,7 @@ import type { FeedEvent, FeedVerb } from '@pacemark/domain/contract/feed';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { formatAgo } from '@/format/dates';
+import { useAgo } from '@/format/ago';
 import { dotted } from '@/format/labels';
 import { countOf, formatAmount } from '@/format/numbers';
 import type { Accent } from '@/theme/colors';
@@ -55,7 +55,7 @@ export function FeedRow({ event }: { event: FeedEvent }) {
       <Row
         leading={<IconTile name={icon} accent={accent} />}
         title={sentence}
-        detail={dotted(detailOf(event), formatAgo(event.createdAt))}
+        detail={dotted(detailOf(event), useAgo(event.createdAt))}
         onPress={() => navigation.navigate('Plan', { id: event.refId })}
       />
       {event.verb !== 'liked' && (

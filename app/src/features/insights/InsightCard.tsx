@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { useIsOnline } from '@/api/connection';
 import type { Read } from '@/api/queries';
-import { formatAgo } from '@/format/dates';
+import { useAgo } from '@/format/ago';
 import type { Accent } from '@/theme/colors';
 import { IconButton } from '@/ui/Button';
 import { Card } from '@/ui/Card';
@@ -31,6 +31,8 @@ export function ExplainButton({ title, terms }: { title: string; terms: readonly
   );
 }
 
+const Ago = ({ instant }: { instant: number }) => useAgo(instant);
+
 /** Says how old a read is, whenever it cannot be brought up to date. */
 export function Age({ read }: { read: Read<unknown> }) {
   const isOnline = useIsOnline();
@@ -39,7 +41,7 @@ export function Age({ read }: { read: Read<unknown> }) {
     <View className="flex-row items-center gap-2">
       <Icon name={isOnline ? 'alert-triangle' : 'wifi-off'} size={14} tone="quiet" />
       <Text variant="detail" className="min-w-0 flex-1">
-        Last updated {formatAgo(read.readAt)}
+        Last updated <Ago instant={read.readAt()} />
       </Text>
       {isOnline && <CardLink label="Retry" onPress={read.refetch} />}
     </View>

@@ -4,6 +4,7 @@ import { useApi } from '@/api/queries';
 import { TeamActions } from '@/features/organisation/TeamActions';
 import { dotted } from '@/format/labels';
 import type { WithParams } from '@/navigation/screen-table';
+import { Later } from '@/ui/Later';
 import { Page, UnloadedPage } from '@/ui/Page';
 import { AttentionCards } from './cards/AttentionCards';
 import { PeopleCard } from './cards/PeopleCard';
@@ -27,16 +28,20 @@ function Dashboard({ team }: { team: Department }) {
           <AttentionCards team={team} />
         </View>
         <View className="grow gap-6">
-          <TeamTrendCard team={team} />
-          {hasSubTeams ? <TableCard team={team} table={TEAMS} /> : people}
+          <Later>
+            <TeamTrendCard team={team} />
+            {hasSubTeams ? <TableCard team={team} table={TEAMS} /> : people}
+          </Later>
         </View>
       </Columns>
-      <Columns>
-        {hasSubTeams && people}
-        <TableCard team={team} table={INDICATORS} />
-        <ApprovalsCard team={team} />
-      </Columns>
-      <ResultsCard team={team} />
+      <Later>
+        <Columns>
+          {hasSubTeams && people}
+          <TableCard team={team} table={INDICATORS} />
+          <ApprovalsCard team={team} />
+        </Columns>
+        <ResultsCard team={team} />
+      </Later>
     </>
   );
 }
@@ -59,8 +64,10 @@ export function TeamScreen({ route }: WithParams<{ id: string }>) {
     >
       {oversees ? <Dashboard team={team} /> : <TeamTrendCard team={team} />}
       {!oversees && team.subTeamCount > 0 && <SubTeams team={team} />}
-      <Members team={team} />
-      <TeamActions teamId={team.id} />
+      <Later>
+        <Members team={team} />
+        <TeamActions teamId={team.id} />
+      </Later>
     </Page>
   );
 }

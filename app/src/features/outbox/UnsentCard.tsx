@@ -6,7 +6,7 @@ import type { Message, OutboxItem } from '@/api/outbox/item';
 import { discard, sendAgain, useSendingProgress } from '@/api/outbox/outbox';
 import { FileList } from '@/features/attachments/FileList';
 import { UploadProgress } from '@/features/attachments/UploadProgress';
-import { formatAgo } from '@/format/dates';
+import { useAgo } from '@/format/ago';
 import { dotted, type Mark } from '@/format/labels';
 import { formatAmount } from '@/format/numbers';
 import { Badge } from '@/ui/Badge';
@@ -74,7 +74,7 @@ export function UnsentCard({ item, onOpen }: { item: OutboxItem; onOpen?: () => 
     <Card accent={mark.accent} testID="unsent">
       <Row
         title={titleOf(message)}
-        detail={dotted(onOpen && message.planTitle, formatAgo(item.queuedAt))}
+        detail={dotted(onOpen && message.planTitle, useAgo(item.queuedAt))}
         trailing={<Badge {...mark} />}
         onPress={onOpen}
       />

@@ -13,6 +13,7 @@ import { formatPeriod } from '@/format/dates';
 import { dotted, PACE_MARKS, STATUS_MARKS } from '@/format/labels';
 import type { WithParams } from '@/navigation/screen-table';
 import { Badge } from '@/ui/Badge';
+import { Later } from '@/ui/Later';
 import { Notice } from '@/ui/Notice';
 import { Page, UnloadedPage } from '@/ui/Page';
 import { Row, RowGroup } from '@/ui/Row';
@@ -87,15 +88,17 @@ export function PlanScreen({ route }: WithParams<{ id: string }>) {
         <IndicatorList plan={plan} />
         <PlanActions plan={plan} />
       </Section>
-      {wasApproved && <ReportList plan={plan} />}
-      <PlanMaterials plan={plan} />
-      <CommentThread plan={plan} />
-      <Section title="About">
-        <About plan={plan} />
-      </Section>
-      <Section title="History">
-        <PlanHistory plan={plan} />
-      </Section>
+      <Later>
+        {wasApproved && <ReportList plan={plan} />}
+        <PlanMaterials plan={plan} />
+        <CommentThread plan={plan} />
+        <Section title="About">
+          <About plan={plan} />
+        </Section>
+        <Section title="History">
+          <PlanHistory plan={plan} />
+        </Section>
+      </Later>
     </Page>
   );
 }

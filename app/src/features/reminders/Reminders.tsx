@@ -16,7 +16,7 @@ export function Reminders() {
   const { data, readAt } = useApi('GET /reminders', {}, { enabled });
   // An answer kept from an earlier run may be older than what has been told since.
   const [keptReadAt] = useState(readAt);
-  const facts = readAt === keptReadAt ? undefined : data;
+  const facts = readAt() === keptReadAt ? undefined : data;
 
   useEffect(() => {
     void checkPermission();

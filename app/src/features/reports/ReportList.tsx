@@ -8,7 +8,7 @@ import { useApiPages } from '@/api/queries';
 import { useWrite } from '@/api/writes';
 import { FileList } from '@/features/attachments/FileList';
 import { UnsentRows, useUnsentOf } from '@/features/outbox/UnsentItems';
-import { formatAgo } from '@/format/dates';
+import { useAgo } from '@/format/ago';
 import { dotted, type Mark } from '@/format/labels';
 import { formatAmount } from '@/format/numbers';
 import { Badge } from '@/ui/Badge';
@@ -61,7 +61,7 @@ function ReportRow({ plan, report }: { plan: PlanDetail; report: Report }) {
       <Text variant="detail">
         {dotted(
           report.reporterName,
-          formatAgo(report.createdAt),
+          useAgo(report.createdAt),
           report.status === 'approved' && approval,
         )}
       </Text>

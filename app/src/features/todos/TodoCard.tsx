@@ -1,6 +1,6 @@
 import type { Todo, TodoKind } from '@pacemark/domain/contract/todos';
 import type { ReactNode } from 'react';
-import { formatAgo } from '@/format/dates';
+import { useAgo } from '@/format/ago';
 import { dotted } from '@/format/labels';
 import type { Accent } from '@/theme/colors';
 import { Card } from '@/ui/Card';
@@ -40,7 +40,7 @@ export function TodoCard({ todo, says, detail, onOpen, children, ...decision }: 
       <Row
         leading={<IconTile name={icon} accent={accent} />}
         title={sentence}
-        detail={dotted(detail, formatAgo(todo.createdAt))}
+        detail={dotted(detail, useAgo(todo.createdAt))}
         onPress={onOpen}
       />
       {children}
