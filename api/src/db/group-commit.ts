@@ -4,7 +4,7 @@ import { outageOf } from './outage.ts';
 import type { Db, Store } from './store.ts';
 
 /** Reads wait while a group runs, so it stops taking work after this long. */
-const LONGEST_GROUP_MS = 10;
+const LONGEST_GROUP_MS = 25;
 
 const SAVE = CompiledQuery.raw('savepoint work');
 const UNDO = CompiledQuery.raw('rollback to work');

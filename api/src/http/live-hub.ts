@@ -6,11 +6,14 @@ import { endedAmong } from '../auth/sessions.ts';
 import type { Change } from '../core/changes.ts';
 import type { Services } from '../core/services.ts';
 
+/** A time that grows with the number of people connected. */
+const forCrowd = (msEach: number, leastMs: number) => (people: number) =>
+  Math.max(Math.round(people * msEach), leastMs);
 /** Onlookers are told at most this often, however busy the organisation is. */
-const BROADCAST_EVERY_MS = 100;
-const MOST_IDS = 50;
-/** How long onlookers take to read lists and figures again: this for each, and at least the second. */
-const CATCH_UP_MS = { each: 50, least: 800 };
+const pauseAmong = forCrowd(0.5, 100);
+/** How long they may take to read lists and figures again. */
+const catchUpAmong = forCrowd(50, 800);
+const MOST_IDS = 100;
 const SERVICE_RESTART = 1012;
 
 interface Listener {
@@ -121,7 +124,7 @@ export class LiveHub {
     this.waiting = [];
     this.cooldown = null;
     if (changes.length === 0) return;
-    this.cooldown = setTimeout(() => this.broadcast(), BROADCAST_EVERY_MS).unref();
+    this.cooldown = setTimeout(() => this.broadcast(), pauseAmong(this.listeners.size)).unref();
     for (const [orgId, ofOrg] of Map.groupBy(changes, (change) => change.orgId ?? '')) {
       this.currentDirectory(orgId)
         .then((org) => this.tellAudiences(org, ofOrg))
@@ -143,7 +146,7 @@ export class LiveHub {
       const person = org.people.get(userId);
       return person?.active ? [{ person, own }] : [];
     });
-    const spreadMs = Math.max(present.length * CATCH_UP_MS.each, CATCH_UP_MS.least);
+    const spreadMs = catchUpAmong(present.length);
     const open = changes.filter(({ audience }) => audience === 'all');
     // Most people see only what everyone does, and so share one message.
     const common = newsOf(open, spreadMs);
@@ -155,7 +158,7 @@ export class LiveHub {
       if (!isNamed && !overseers.has(person.id)) return common;
       const seen = changes.filter(({ audience }) => isInAudience(org, person, audience));
       const isTheirs = seen.some((change) => overseersOf(org, change).includes(person.id));
-      return newsOf(seen, isTheirs ? CATCH_UP_MS.least : spreadMs);
+      return newsOf(seen, isTheirs ? catchUpAmong(1) : spreadMs);
     }
     for (const { person, own } of present) {
       const news = newsFor(person);
