@@ -5,3 +5,7 @@ declare module '*.ttf' {
   const asset: number;
   export default asset;
 }
+
+declare module 'react-native-web' {
+  export const InteractionManager: { setDeadline(ms: number): void };
+}

@@ -1,3 +1,4 @@
+import { planInput } from '../api/test/support/people.ts';
 import { button, expect, expectAccessible, test, text } from './support/fixtures.ts';
 
 /** What the frame round every screen needs. */
@@ -66,4 +67,24 @@ test('each screen opens over its tab, shows loading and failure, retries, and pa
   }
   await button(page, 'Cancel').click();
   await expect(page).toHaveURL(/\/app\/settings$/);
+});
+
+test('a long list fills as it is scrolled, even if the browser is never idle', async ({
+  company,
+  open,
+}) => {
+  for (let index = 0; index < 20; index++) {
+    await company.lead.post(
+      '/plans',
+      planInput(company.ivo.id, undefined, { title: `Plan ${index}` }),
+    );
+  }
+  const page = await open(company.ivo, 'plans');
+  await page.addInitScript(() => void (window.requestIdleCallback = () => 1));
+  await page.reload();
+  await text(page, 'Plan 19').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    await expect(text(page, 'Plan 0')).toBeInViewport({ timeout: 200 });
+  }).toPass({ timeout: 15_000 });
 });

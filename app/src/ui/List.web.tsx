@@ -1,5 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { FlatList, type FlatListProps, type ViewStyle } from 'react-native';
+import { InteractionManager } from 'react-native-web';
+
+// Without a deadline FlatList adds rows only when the browser is idle, which after a scroll it
+// may not call itself for seconds.
+InteractionManager.setDeadline(10);
 
 interface RowProps<Item> {
   draw: (row: { item: Item; index: number }) => ReactElement;
