@@ -31,4 +31,5 @@ export const limits = {
   joinAttemptsPerTenMinutes: 10,
   socketsPerPerson: 20,
   socketsPerServer: 20_000,
+  watchedPerSocket: 10,
 } as const;

@@ -1,46 +1,23 @@
-import { isInAudience } from '@pacemark/domain/audience';
-import { LIVE_SIGNED_OUT, type LiveMessage } from '@pacemark/domain/contract/live';
-import type { Directory, Person } from '@pacemark/domain/directory';
+import { LIVE_SIGNED_OUT } from '@pacemark/domain/contract/live';
+import type { Directory } from '@pacemark/domain/directory';
 import type { WebSocket } from 'ws';
 import { endedAmong } from '../auth/sessions.ts';
 import type { Change } from '../core/changes.ts';
 import type { Services } from '../core/services.ts';
+import { forCrowd, newsAmong, PERSONAL, READY } from './live-news.ts';
+import { Rounds } from './live-rounds.ts';
 
-/** A time that grows with the number of people connected. */
-const forCrowd = (msEach: number, leastMs: number) => (people: number) =>
-  Math.max(Math.round(people * msEach), leastMs);
-/** Onlookers are told at most this often, however busy the organisation is. */
+// Each telling is a write for each person, so however busy the organisation is, they are spaced.
 const pauseAmong = forCrowd(0.5, 100);
-/** How long they may take to read lists and figures again. */
-const catchUpAmong = forCrowd(50, 800);
-const MOST_IDS = 100;
+const pauseAmongWatchers = forCrowd(0.5, 25);
 const SERVICE_RESTART = 1012;
 
-interface Listener {
+export interface Listener {
   socket: WebSocket;
   userId: string;
   tokenHash: string;
-}
-
-const encode = (message: LiveMessage) => JSON.stringify(message);
-const READY = encode({ type: 'ready', ids: [], personal: true, withinMs: 0 });
-const PERSONAL = encode({ type: 'changed', ids: [], personal: true, withinMs: 0 });
-
-function newsOf(changes: Change[], withinMs: number): string | null {
-  if (changes.length === 0) return null;
-  const ids = [...new Set(changes.flatMap((change) => change.ids))];
-  return encode({
-    type: 'changed',
-    ids: ids.length > MOST_IDS ? [] : ids,
-    personal: false,
-    withinMs,
-  });
-}
-
-/** Those who have manager figures that the change alters. */
-function overseersOf(org: Directory, { teamId = '' }: Change): string[] {
-  if (!org.teams.has(teamId)) return [];
-  return [org.ownerId, ...org.lineOf(teamId).map((team) => team.leaderId)];
+  /** The records that it says are on its screen. Whether it may see them is judged at each change. */
+  watching: readonly string[];
 }
 
 /** Tells each connected person of the changes that they may see, and of no others. */
@@ -48,8 +25,13 @@ export class LiveHub {
   private readonly services: Services;
   private readonly onError: (error: unknown) => void;
   private readonly listeners = new Map<string, Set<Listener>>();
-  private waiting: Change[] = [];
-  private cooldown: NodeJS.Timeout | null = null;
+  private readonly toEveryone = new Rounds((changes) => {
+    this.tell(changes, this.everyone());
+    return pauseAmong(this.listeners.size);
+  });
+  private readonly toWatchers = new Rounds((changes) =>
+    pauseAmongWatchers(this.tellWatchers(changes)),
+  );
 
   constructor(services: Services, onError: (error: unknown) => void) {
     this.services = services;
@@ -61,7 +43,8 @@ export class LiveHub {
   stop(): void {
     this.services.changes.off('committed', this.receive).off('relayed', this.receive);
     this.services.changes.off('missed', this.catchUp);
-    if (this.cooldown) clearTimeout(this.cooldown);
+    this.toEveryone.stop();
+    this.toWatchers.stop();
   }
 
   socketsOf(userId: string): number {
@@ -89,8 +72,10 @@ export class LiveHub {
     for (const userId of new Set(changes.flatMap((change) => change.personal))) {
       for (const { socket } of this.listeners.get(userId) ?? []) socket.send(PERSONAL);
     }
-    for (const change of changes) if (change.orgId !== null) this.waiting.push(change);
-    if (!this.cooldown) this.broadcast();
+    const shared = changes.filter((change) => change.orgId !== null);
+    // Those who are looking at a record do not wait for the crowd's turn.
+    if (this.toEveryone.isPausing) this.toWatchers.add(shared);
+    this.toEveryone.add(shared);
   };
 
   /** Among what was missed may be a sign-out, so tokens are checked before all read afresh. */
@@ -119,15 +104,25 @@ export class LiveHub {
     }
   }
 
-  private broadcast(): void {
-    const changes = this.waiting;
-    this.waiting = [];
-    this.cooldown = null;
-    if (changes.length === 0) return;
-    this.cooldown = setTimeout(() => this.broadcast(), pauseAmong(this.listeners.size)).unref();
+  /** Record by record, so that watching a hidden one brings no message. Gives how many it told. */
+  private tellWatchers(changes: Change[]): number {
+    const changed = new Set(changes.flatMap((change) => change.ids));
+    const watches = this.everyone().flatMap((listener) =>
+      listener.watching.filter((id) => changed.has(id)).map((id) => ({ id, listener })),
+    );
+    for (const [id, ofRecord] of Map.groupBy(watches, (watch) => watch.id)) {
+      this.tell(
+        changes.filter(({ ids }) => ids.includes(id)),
+        ofRecord.map(({ listener }) => listener),
+      );
+    }
+    return watches.length;
+  }
+
+  private tell(changes: Change[], listeners: Listener[]): void {
     for (const [orgId, ofOrg] of Map.groupBy(changes, (change) => change.orgId ?? '')) {
       this.currentDirectory(orgId)
-        .then((org) => this.tellAudiences(org, ofOrg))
+        .then((org) => this.tellWithin(org, ofOrg, listeners))
         .catch((error: unknown) => this.startOver(error));
     }
   }
@@ -141,28 +136,13 @@ export class LiveHub {
     return this.services.directories.at(orgId, directoryVersion);
   }
 
-  private tellAudiences(org: Directory, changes: Change[]): void {
-    const present = [...this.listeners].flatMap(([userId, own]) => {
+  private tellWithin(org: Directory, changes: Change[], listeners: Listener[]): void {
+    const crowd = [...this.listeners.keys()].filter((userId) => org.people.has(userId));
+    const newsFor = newsAmong(org, changes, crowd.length);
+    for (const { socket, userId } of listeners) {
       const person = org.people.get(userId);
-      return person?.active ? [{ person, own }] : [];
-    });
-    const spreadMs = catchUpAmong(present.length);
-    const open = changes.filter(({ audience }) => audience === 'all');
-    // Most people see only what everyone does, and so share one message.
-    const common = newsOf(open, spreadMs);
-    const named = new Set(changes.flatMap(({ audience }) => (audience === 'all' ? [] : audience)));
-    const overseers = new Set(changes.flatMap((change) => overseersOf(org, change)));
-
-    function newsFor(person: Person): string | null {
-      const isNamed = named.size > 0 && org.principalsOf(person).some((id) => named.has(id));
-      if (!isNamed && !overseers.has(person.id)) return common;
-      const seen = changes.filter(({ audience }) => isInAudience(org, person, audience));
-      const isTheirs = seen.some((change) => overseersOf(org, change).includes(person.id));
-      return newsOf(seen, isTheirs ? catchUpAmong(1) : spreadMs);
-    }
-    for (const { person, own } of present) {
-      const news = newsFor(person);
-      if (news) for (const { socket } of own) socket.send(news);
+      const news = person?.active && newsFor(person);
+      if (news) socket.send(news);
     }
   }
 }

@@ -7,7 +7,7 @@ import type { WebSocket } from 'ws';
 import * as z from 'zod';
 import { findSession } from '../auth/sessions.ts';
 import type { Services } from '../core/services.ts';
-import { LiveHub } from './live-hub.ts';
+import { LiveHub, type Listener } from './live-hub.ts';
 import { logFailure } from './problems.ts';
 import type { RateLimits } from './rate-limits.ts';
 
@@ -18,10 +18,11 @@ const POLICY_VIOLATION = 1008;
 const TRY_AGAIN_LATER = 1013;
 
 const greeting = z.object({ token: z.string() });
+const watchList = z.object({ watching: z.array(z.string()).max(limits.watchedPerSocket) });
 
-function tokenIn(message: Buffer): string | undefined {
+function parsed<Message>(schema: z.ZodType<Message>, message: Buffer): Message | undefined {
   try {
-    return greeting.parse(JSON.parse(message.toString())).token;
+    return schema.parse(JSON.parse(message.toString()));
   } catch {
     return undefined;
   }
@@ -47,12 +48,17 @@ export async function registerLiveUpdates(
   app.addHook('onClose', () => hub.stop());
 
   async function admit(socket: WebSocket, message: Buffer): Promise<void> {
-    const token = tokenIn(message);
+    const token = parsed(greeting, message)?.token;
     if (token === undefined) return socket.close(POLICY_VIOLATION);
     const { userId, tokenHash } = await findSession(services, token);
     if (socket.readyState !== socket.OPEN) return;
     if (hub.socketsOf(userId) >= limits.socketsPerPerson) return socket.close(TRY_AGAIN_LATER);
-    hub.add({ socket, userId, tokenHash });
+    const listener: Listener = { socket, userId, tokenHash, watching: [] };
+    // Anything else that a client sends, such as a heartbeat of its own, is ignored.
+    socket.on('message', (later: Buffer) => {
+      listener.watching = parsed(watchList, later)?.watching ?? listener.watching;
+    });
+    hub.add(listener);
     keepAlive(socket);
   }
 

@@ -1,6 +1,6 @@
 import { LIVE_SIGNED_OUT } from '@pacemark/domain/contract/live';
 import { limits } from '@pacemark/domain/limits';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { foundOrganisation, planInput, startCompany } from '../support/company.ts';
 import { startServer } from '../support/server.ts';
 import { listen, openSocket, untilTold, watch } from './support.ts';
@@ -46,6 +46,42 @@ test('in a crowd, onlookers get longer to catch up, and the leaders above the pl
   for (const live of watching) await untilTold(live, plan.id);
   const withinMs = (live) => live.messages.find(({ ids }) => ids.includes(plan.id)).withinMs;
   expect(watching.map(withinMs)).toEqual([800, 1000, 1000]);
+});
+
+test('who watches a plan is told ahead of the crowd, unless it is hidden from them', async () => {
+  const { app, north, ivo, mara, head, outsider, activePlan } = await startCompany();
+  const origin = await listen(app);
+  const open = await activePlan();
+  const partial = await activePlan(undefined, {
+    visibility: 'partial',
+    visibleDeptIds: [north.id],
+  });
+  const people = [mara, outsider, head];
+  const [maras, outsiders, heads] = await Promise.all(people.map((one) => watch(origin, one)));
+  await maras.send({ watching: [partial.id] });
+  await maras.send('a heartbeat');
+  await maras.send({ watching: Array(limits.watchedPerSocket + 1).fill(open.id) });
+  await outsiders.send({ watching: [partial.id] });
+
+  // With these timers held, the pause that the first change begins does not end.
+  vi.useFakeTimers({ toFake: ['setTimeout'] });
+  onTestFinished(() => void vi.useRealTimers());
+  for (const { id } of [open, partial, open])
+    await ivo.post('/comments', { refId: id, text: 'Hi' });
+  const changed = (live) => live.messages.slice(1).map(({ ids }) => ids);
+  const delivered = async () => {
+    // Messages follow a read of the database, and come before a later pong.
+    for (let turn = 0; turn < 20; turn++) await ivo.get('/me');
+    for (const live of [maras, outsiders, heads]) await live.send('a heartbeat');
+  };
+  await delivered();
+  expect(changed(maras)).toEqual([[open.id], [partial.id]]);
+  expect(changed(outsiders)).toEqual([[open.id]]);
+  expect(changed(heads)).toEqual([[open.id]]);
+
+  vi.advanceTimersByTime(100);
+  await delivered();
+  expect(changed(outsiders)).toEqual([[open.id], [open.id]]);
 });
 
 test('signing out closes that token’s socket, and deactivation all of a person’s', async () => {

@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -72,6 +73,12 @@ export function openSocket(origin: string, greeting: string) {
   return {
     messages,
     closed,
+    /** Settles once the server has read it, since a pong follows whatever was sent before. */
+    async send(message: unknown) {
+      socket.send(JSON.stringify(message));
+      socket.ping();
+      await once(socket, 'pong');
+    },
     toldIds: () => messages.flatMap((message) => message.ids),
     timesReady: () => messages.filter(({ type }) => type === 'ready').length,
   };

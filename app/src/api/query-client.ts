@@ -22,6 +22,13 @@ function recordIdOf({ queryKey: [route, request] }: AnyQuery): string | undefine
   return isRecord ? (request as { params: { id: string } }).params.id : undefined;
 }
 
+/** The records whose screens are open, a covered one's too. */
+export const openRecordIds = () =>
+  queryClient
+    .getQueryCache()
+    .findAll({ predicate: (query) => query.getObserversCount() > 0 })
+    .flatMap((query) => recordIdOf(query) ?? []);
+
 /** Drops every other read that is about this record or lists it. Those on screen are read again. */
 function forgetRecord(id: string): void {
   const predicate = (query: Query) =>

@@ -1,6 +1,7 @@
 /**
  * `GET /live` is a WebSocket. The client's first message is `{token}`; from then on the server
  * says when something that this person may see has changed, and the client reads it again.
+ * Once `ready`, the client may send `{watching: [ids]}` to hear of those records ahead of a crowd.
  */
 export interface LiveMessage {
   /** `ready` once the token is accepted: whatever happened before it was missed. */
