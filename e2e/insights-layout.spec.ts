@@ -1,7 +1,8 @@
 import { report } from '../api/test/support/people.ts';
 import { button, expect, expectAccessible, openTab, part, test } from './support/fixtures.ts';
 import { signInToDemo } from './support/demo.ts';
-import { expectTidy, settle } from './support/layout.ts';
+import { enlargeText, expectTidy, expectWholeWords, settle } from './support/layout.ts';
+import { buildSales } from './support/sales.ts';
 
 const title = (page) => page.getByRole('heading', { level: 1 });
 /** The even ones have nowhere to break. */
@@ -55,6 +56,29 @@ test('40 sub-teams and 60-character names stay tidy', async ({ company, open }) 
     await expectTidy(page);
   }
   await expect(title(page)).toHaveText(plan.title);
+});
+
+test('text at 200% splits no word, and leaves the score bands level', async ({ server, open }) => {
+  const { lead, head, sales } = await buildSales(server);
+  const visit = async (person, paths: string[]) => {
+    const page = await open(person, '', { serviceWorkers: 'block' });
+    await enlargeText(page);
+    for (const path of paths) {
+      await page.goto(`${server.url}/app/${path}`);
+      await expectWholeWords(page);
+    }
+    return page;
+  };
+  await visit(lead, ['todos', 'plans/new']);
+  const page = await visit(head, ['', `teams/${sales.id}`]);
+  await expect(title(page)).toHaveCSS('font-size', '56px');
+  await page.getByRole('radio', { name: 'Last quarter' }).click();
+  const bars = button(page, / scores$/).locator('svg');
+  await expect(bars).toHaveCount(5);
+  const bases = await bars.evaluateAll((all) =>
+    all.map((bar) => Math.round(bar.getBoundingClientRect().bottom)),
+  );
+  expect(new Set(bases).size).toBe(1);
 });
 
 test.describe('the demo', () => {

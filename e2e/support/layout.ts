@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import tailwind from '../../app/tailwind.config.js';
 
 /** Waits until nothing is loading and every chart has been drawn at its present width. */
 export async function settle(page: Page) {
@@ -50,6 +51,51 @@ function findSpoiltText() {
     }
   }
   return faults;
+}
+
+/** Runs in the page. Gives each word that is split over two lines. */
+function findSplitWords() {
+  const split: string[] = [];
+  const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  while (walker.nextNode()) {
+    const node = walker.currentNode;
+    for (const { 0: word, index } of node.textContent.matchAll(/\p{L}+/gu)) {
+      const range = document.createRange();
+      range.setStart(node, index);
+      range.setEnd(node, index + word.length);
+      const tops = [...range.getClientRects()].map(({ top }) => top);
+      if (new Set(tops).size > 1) split.push(word);
+    }
+  }
+  return split;
+}
+
+/**
+ * Stands in for a phone's 200% text size, which a browser has no setting for: the app is told of
+ * the scale, and its text is doubled. Tab labels and initials do not grow on a phone either.
+ */
+export async function enlargeText(page: Page) {
+  await page.route('**/_expo/**/*.js', async (route) => {
+    const response = await route.fetch();
+    const body = (await response.text()).replaceAll('fontScale:1,', 'fontScale:2,');
+    await route.fulfill({ contentType: 'text/javascript', body });
+  });
+  const rules = Object.entries(tailwind.theme.fontSize).map(
+    ([name, [size, line]]) =>
+      `.text-${name}:not([role=tablist] *, [aria-hidden] *) {
+        font-size: calc(2 * ${size}) !important; line-height: calc(2 * ${line}) !important }`,
+  );
+  await page.addInitScript((css) => {
+    const sheet = new CSSStyleSheet();
+    sheet.replaceSync(css);
+    document.adoptedStyleSheets.push(sheet);
+  }, rules.join(''));
+}
+
+export async function expectWholeWords(page: Page) {
+  await settle(page);
+  expect(await page.evaluate(findSplitWords), page.url()).toEqual([]);
+  expect(await page.evaluate(findSpoiltText), page.url()).toEqual([]);
 }
 
 /** No text is cut off or overlaps, on a small phone, a usual one or a desktop. */

@@ -17,6 +17,7 @@ interface Props {
 export function ColumnChart({ columns, counts }: Props) {
   const colors = useColors();
   const most = Math.max(1, ...columns.map(({ count }) => count));
+  const tallest = columns.some(({ count }) => count > 0) ? TALLEST : 0;
   return (
     <View className="flex-row">
       {columns.map(({ label, count, accent, onPress }) => {
@@ -26,7 +27,9 @@ export function ColumnChart({ columns, counts }: Props) {
             key={label}
             role="button"
             aria-label={`${formatNumber(count)}, ${label} ${counts}`}
-            className="flex-1 justify-end gap-1 active:opacity-60"
+            className="flex-1 gap-1 active:opacity-60"
+            // From the top, so that a label of two lines does not lift its column.
+            style={{ paddingTop: tallest - height }}
             onPress={onPress}
           >
             <Text variant="detail" strong tone="ink" className="text-center">

@@ -16,3 +16,9 @@ export function useColumn(width: ColumnWidth) {
     paddingHorizontal: gutter,
   } as const;
 }
+
+/** For words in a wrapping row: the room that they keep grows with the text size. */
+export function useShareOfRow(leastWidth: number) {
+  const { fontScale } = useWindowDimensions();
+  return { flexGrow: 1, flexShrink: 1, flexBasis: leastWidth * fontScale };
+}

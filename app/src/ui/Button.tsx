@@ -1,5 +1,4 @@
-import type { ReactNode } from 'react';
-import { ActivityIndicator, Pressable, View } from 'react-native';
+import { ActivityIndicator, Pressable } from 'react-native';
 import { useColors, type Accent, type Tone } from '@/theme/colors';
 import { PressableCard } from './Card';
 import { Icon, type IconName } from './Icon';
@@ -67,12 +66,6 @@ export function Button(props: ButtonProps) {
     </PressableCard>
   );
 }
-
-/** Buttons side by side, which wrap when they do not fit. Give each `className={SHARE_ROW}`. */
-export function ButtonRow({ children }: { children: ReactNode }) {
-  return <View className="flex-row flex-wrap gap-3">{children}</View>;
-}
-export const SHARE_ROW = 'grow basis-[112px]';
 
 interface SmallButtonProps {
   label: string;

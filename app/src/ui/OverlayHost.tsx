@@ -4,12 +4,13 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore, useStore } from '@/api/store';
 import { useColumn } from '@/theme/layout';
-import { Button, ButtonRow, SHARE_ROW } from './Button';
+import { Button } from './Button';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { Layer } from './Layer';
 import { Notice } from './Notice';
 import { questionStore, toastStore } from './overlays';
+import { SideBySide } from './SideBySide';
 import { Text } from './Text';
 
 const hosts = createStore<string[]>([]);
@@ -72,16 +73,10 @@ function CurrentQuestion() {
             {title}
           </Text>
           {message ? <Text tone="quiet">{message}</Text> : null}
-          <ButtonRow>
-            <Button flat label={cancel} className={SHARE_ROW} onPress={() => answer(false)} />
-            <Button
-              flat
-              primary
-              label={action}
-              className={SHARE_ROW}
-              onPress={() => answer(true)}
-            />
-          </ButtonRow>
+          <SideBySide>
+            <Button flat label={cancel} onPress={() => answer(false)} />
+            <Button flat primary label={action} onPress={() => answer(true)} />
+          </SideBySide>
         </Card>
       </View>
     </Layer>

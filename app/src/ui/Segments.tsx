@@ -20,7 +20,7 @@ export function Segments<Value>({ label, options, value, onChange }: Props<Value
             key={String(option.value)}
             role="radio"
             aria-checked={chosen}
-            className="min-h-11 max-w-full grow justify-center active:opacity-60"
+            className="min-h-11 max-w-full grow justify-center py-0.5 active:opacity-60"
             onPress={() => onChange(option.value)}
           >
             <View

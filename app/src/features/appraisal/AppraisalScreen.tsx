@@ -13,7 +13,7 @@ import { formatPeriod } from '@/format/dates';
 import { dotted } from '@/format/labels';
 import { countOf, formatPercent, toTyped, typedNumber } from '@/format/numbers';
 import type { WithParams } from '@/navigation/screen-table';
-import { Button, ButtonRow, SHARE_ROW } from '@/ui/Button';
+import { Button } from '@/ui/Button';
 import { Figure } from '@/ui/Figure';
 import { FormText } from '@/ui/form';
 import { FormPage } from '@/ui/FormPage';
@@ -21,6 +21,7 @@ import { Notice } from '@/ui/Notice';
 import { confirm } from '@/ui/overlays';
 import { Page, UnloadedPage } from '@/ui/Page';
 import { Section } from '@/ui/Section';
+import { SideBySide } from '@/ui/SideBySide';
 import { EmptyState } from '@/ui/states';
 import { useUnsavedGuard } from '@/ui/unsaved-guard';
 import { useScore } from './score';
@@ -63,23 +64,17 @@ function AppraisalForm({ plan, draft }: { plan: PlanDetail; draft: Score | null 
       title={HEADER.title}
       subtitle={dotted(plan.ownerName, plan.title, formatPeriod(plan, me.membership.today))}
       footer={
-        <ButtonRow>
-          <Button
-            label="Save draft"
-            className={SHARE_ROW}
-            busy={writes.draft.isPending}
-            onPress={saveAs('draft')}
-          />
+        <SideBySide>
+          <Button label="Save draft" busy={writes.draft.isPending} onPress={saveAs('draft')} />
           <Button
             primary
             accent={isBlocked ? undefined : 'violet'}
             label="Send score"
-            className={SHARE_ROW}
             busy={writes.sent.isPending}
             disabled={isBlocked}
             onPress={saveAs('sent')}
           />
-        </ButtonRow>
+        </SideBySide>
       }
     >
       {isBlocked && (

@@ -1,8 +1,9 @@
 import { ATTACHMENT_MEGABYTES } from '@pacemark/domain/contract/attachments';
 import { View } from 'react-native';
 import type { FileRef } from '@/api/files/file-ref';
-import { Button, ButtonRow, SHARE_ROW } from '@/ui/Button';
+import { Button } from '@/ui/Button';
 import { Field } from '@/ui/Field';
+import { SideBySide } from '@/ui/SideBySide';
 import { FileList } from './FileList';
 import { pickFiles, type Source } from './pickers';
 
@@ -19,7 +20,6 @@ export function FileChooser({ label, files, most, onChange }: Props) {
   const room = most - files.length;
   const adds = (source: Source) => ({
     flat: true,
-    className: SHARE_ROW,
     disabled: room <= 0,
     onPress: async () => onChange([...files, ...(await pickFiles(source, room))]),
   });
@@ -30,10 +30,10 @@ export function FileChooser({ label, files, most, onChange }: Props) {
           files={files}
           onRemove={(file) => onChange(files.filter((each) => each !== file))}
         />
-        <ButtonRow>
+        <SideBySide>
           <Button icon="image" label="Add photo" {...adds('photos')} />
           <Button icon="paperclip" label="Add file" {...adds('files')} />
-        </ButtonRow>
+        </SideBySide>
       </View>
     </Field>
   );

@@ -7,13 +7,14 @@ import { View } from 'react-native';
 import { IndicatorPicker, TemplatePicker } from '@/features/library/pickers';
 import { toTyped } from '@/format/numbers';
 import { Badge } from '@/ui/Badge';
-import { Button, ButtonRow, IconButton, SHARE_ROW, TextButton } from '@/ui/Button';
+import { Button, IconButton, TextButton } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { FieldError } from '@/ui/Field';
 import { FormText } from '@/ui/form';
 import { FormNumber } from '@/ui/FormNumber';
 import { confirm } from '@/ui/overlays';
 import { Section } from '@/ui/Section';
+import { SideBySide } from '@/ui/SideBySide';
 import { Text } from '@/ui/Text';
 import { copiesOf, isBlank, toggleCopy } from './library-copies';
 import { blankIndicator, remainingWeight, typedWeights, type PlanForm } from './plan-form';
@@ -112,22 +113,20 @@ export function IndicatorFields({ form }: { form: PlanForm }) {
       ))}
       <FieldError message={error?.root?.message ?? error?.message} />
       {fields.length < limits.indicatorsPerPlan && (
-        <ButtonRow>
+        <SideBySide>
           <Button
             flat
             icon="book-open"
             label="From library"
-            className={SHARE_ROW}
             onPress={() => setPicking('indicator')}
           />
           <Button
             flat
             icon="plus"
             label="Add indicator"
-            className={SHARE_ROW}
             onPress={() => append(blankIndicator(remainingWeight(current())))}
           />
-        </ButtonRow>
+        </SideBySide>
       )}
       <View className="flex-row flex-wrap justify-between gap-x-4">
         <TextButton label="Use a template" onPress={() => setPicking('template')} />

@@ -9,11 +9,12 @@ import type { ApiError } from '@/api/client';
 import { useMe } from '@/api/me';
 import { useWrite } from '@/api/writes';
 import { PersonField } from '@/features/organisation/pickers';
-import { Button, ButtonRow, SHARE_ROW } from '@/ui/Button';
+import { Button } from '@/ui/Button';
 import { FormDate, FormText, showFieldErrors } from '@/ui/form';
 import { FormPage } from '@/ui/FormPage';
 import { Notice } from '@/ui/Notice';
 import { showToast } from '@/ui/overlays';
+import { SideBySide } from '@/ui/SideBySide';
 import { useUnsavedGuard } from '@/ui/unsaved-guard';
 import { IndicatorFields, WeightHint } from './IndicatorFields';
 import { planForm, type PlanForm, type PlanValues } from './plan-form';
@@ -82,10 +83,10 @@ export function PlanEditor({ plan, initial }: { plan?: PlanDetail; initial: Plan
   const footer = isUnlocked ? (
     <>
       <WeightHint form={form} />
-      <ButtonRow>
-        <Button label="Save draft" className={SHARE_ROW} disabled={busy} onPress={save} />
-        <Button primary label="Submit" className={SHARE_ROW} busy={busy} onPress={submit} />
-      </ButtonRow>
+      <SideBySide leastWidth={84}>
+        <Button label="Save draft" disabled={busy} onPress={save} />
+        <Button primary label="Submit" busy={busy} onPress={submit} />
+      </SideBySide>
     </>
   ) : (
     <Button primary label="Save" busy={busy} onPress={save} />
@@ -102,20 +103,10 @@ export function PlanEditor({ plan, initial }: { plan?: PlanDetail; initial: Plan
       <FormText control={control} name="description" label="Description (optional)" multiline />
       {isUnlocked ? (
         <>
-          <View className="flex-row flex-wrap gap-3">
-            <FormDate
-              control={control}
-              name="startDate"
-              label="Start date"
-              className="grow basis-[150px]"
-            />
-            <FormDate
-              control={control}
-              name="endDate"
-              label="End date"
-              className="grow basis-[150px]"
-            />
-          </View>
+          <SideBySide leastWidth={150}>
+            <FormDate control={control} name="startDate" label="Start date" />
+            <FormDate control={control} name="endDate" label="End date" />
+          </SideBySide>
           {mayPlan && <OwnerField form={form} />}
           <View className="pt-2">
             <IndicatorFields form={form} />

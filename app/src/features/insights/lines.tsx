@@ -19,6 +19,7 @@ import {
   formatPercent,
   formatPoints,
 } from '@/format/numbers';
+import { useShareOfRow } from '@/theme/layout';
 import { Avatar } from '@/ui/Avatar';
 import { Text } from '@/ui/Text';
 import { useDrillDown } from './drill-down';
@@ -57,6 +58,7 @@ interface LineProps {
 }
 
 function Line({ title, detail, leading, picture, value, caption, note, bar, onPress }: LineProps) {
+  const words = useShareOfRow(88);
   return (
     <Pressable
       role="button"
@@ -67,8 +69,8 @@ function Line({ title, detail, leading, picture, value, caption, note, bar, onPr
       <View className="flex-row items-center gap-3">
         {leading}
         <View className="flex-1">
-          <View className="flex-row gap-3">
-            <Text strong className="min-w-0 flex-1">
+          <View className="flex-row flex-wrap gap-x-3">
+            <Text strong style={words}>
               {title}
             </Text>
             {picture}
@@ -76,8 +78,8 @@ function Line({ title, detail, leading, picture, value, caption, note, bar, onPr
               {value}
             </Text>
           </View>
-          <View className="flex-row gap-3">
-            <Text variant="detail" className="min-w-0 flex-1">
+          <View className="flex-row flex-wrap gap-x-3">
+            <Text variant="detail" style={words}>
               {detail}
             </Text>
             {caption ? <Text variant="detail">{caption}</Text> : null}

@@ -1,10 +1,13 @@
 import type { Pace } from '@pacemark/domain/pace';
+import { PixelRatio } from 'react-native';
 import { dotted, PACE_MARKS } from '@/format/labels';
 import { countOf, formatPoints } from '@/format/numbers';
 
-/** As `dotted`, but a line breaks only between the parts. */
-export const phrases = (...parts: (string | false)[]) =>
-  dotted(...parts.map((part) => part && part.replaceAll(' ', '\u00a0')));
+/** As `dotted`, but a line breaks only between the parts, unless enlarged text needs more breaks. */
+export function phrases(...parts: (string | false)[]) {
+  const space = PixelRatio.getFontScale() > 1 ? ' ' : '\u00a0';
+  return dotted(...parts.map((part) => part && part.replaceAll(' ', space)));
+}
 
 export const countPeople = (count: number) => countOf(count, 'person', 'people');
 

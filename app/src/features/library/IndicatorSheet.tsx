@@ -6,11 +6,12 @@ import { View } from 'react-native';
 import type { ApiError } from '@/api/client';
 import { useWrite } from '@/api/writes';
 import { toTyped, typedNumber } from '@/format/numbers';
-import { Button, ButtonRow, SHARE_ROW } from '@/ui/Button';
+import { Button } from '@/ui/Button';
 import { FormText, showFieldErrors } from '@/ui/form';
 import { FormNumber } from '@/ui/FormNumber';
 import { showToast } from '@/ui/overlays';
 import { Sheet } from '@/ui/Sheet';
+import { SideBySide } from '@/ui/SideBySide';
 import { Text } from '@/ui/Text';
 
 const indicatorForm = libraryInput.extend({ defaultTarget: typedNumber(amount) });
@@ -43,11 +44,10 @@ export function IndicatorSheet({ entry, onClose }: Props) {
     });
 
   const footer = (
-    <ButtonRow>
+    <SideBySide>
       {entry && (
         <Button
           label={entry.archived ? 'Restore' : 'Archive'}
-          className={SHARE_ROW}
           disabled={formState.isSubmitting}
           onPress={saveAs(entry.archived ? 'Indicator restored.' : 'Indicator archived.', {
             archived: !entry.archived,
@@ -57,11 +57,10 @@ export function IndicatorSheet({ entry, onClose }: Props) {
       <Button
         primary
         label="Save"
-        className={SHARE_ROW}
         busy={formState.isSubmitting}
         onPress={saveAs('Indicator saved.')}
       />
-    </ButtonRow>
+    </SideBySide>
   );
   return (
     <Sheet

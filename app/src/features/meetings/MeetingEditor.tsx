@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { MeetingDetail } from '@pacemark/domain/contract/meetings';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useController, useForm } from 'react-hook-form';
-import { View } from 'react-native';
 import type { ApiError } from '@/api/client';
 import { useOpeningRead } from '@/api/opening-read';
 import { useApi } from '@/api/queries';
@@ -15,6 +14,7 @@ import { FormDate, FormText, showFieldErrors } from '@/ui/form';
 import { FormPage } from '@/ui/FormPage';
 import { UnloadedPage } from '@/ui/Page';
 import { PickedField } from '@/ui/PickedField';
+import { SideBySide } from '@/ui/SideBySide';
 import { useUnsavedGuard } from '@/ui/unsaved-guard';
 import { meetingForm, valuesOfMeeting } from './meeting-form';
 
@@ -50,17 +50,16 @@ function MeetingEditor({ meeting }: { meeting?: MeetingDetail }) {
       footer={<Button primary label="Save" busy={formState.isSubmitting} onPress={save} />}
     >
       <FormText control={control} name="title" label="Title" autoFocus={!meeting} />
-      <View className="flex-row flex-wrap gap-3">
-        <FormDate control={control} name="date" label="Date" className="grow basis-[150px]" />
+      <SideBySide leastWidth={150}>
+        <FormDate control={control} name="date" label="Date" />
         <DateField
           mode="time"
           label="Time"
-          className="grow basis-[110px]"
           error={time.fieldState.error?.message}
           value={time.field.value}
           onChange={time.field.onChange}
         />
-      </View>
+      </SideBySide>
       <PickedField
         label="Attendees"
         hint="Only they and you see the meeting. Each is asked to confirm the minutes."

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useApiPages } from '@/api/queries';
 import { formatInstant } from '@/format/dates';
 import { dotted } from '@/format/labels';
+import { useShareOfRow } from '@/theme/layout';
 import { Badge } from '@/ui/Badge';
 import { Button } from '@/ui/Button';
 import { PressableCard } from '@/ui/Card';
@@ -20,8 +21,8 @@ function MeetingCard({ meeting }: { meeting: Meeting }) {
       accent={mark.accent}
       onPress={() => navigation.navigate('Meeting', { id: meeting.id })}
     >
-      <View className="flex-row items-start gap-2">
-        <Text variant="heading" className="flex-1">
+      <View className="flex-row flex-wrap items-start gap-2">
+        <Text variant="heading" style={useShareOfRow(120)}>
           {meeting.title}
         </Text>
         <Badge {...mark} />

@@ -4,9 +4,10 @@ import { useMe } from '@/api/me';
 import { useSession } from '@/api/session';
 import { useWrite } from '@/api/writes';
 import { inviteLink } from '@/features/auth/invite-link';
-import { Button, ButtonRow, SHARE_ROW, TextButton } from '@/ui/Button';
+import { Button, TextButton } from '@/ui/Button';
 import { confirm, showToast } from '@/ui/overlays';
 import { Sheet } from '@/ui/Sheet';
+import { SideBySide } from '@/ui/SideBySide';
 import { Text } from '@/ui/Text';
 import type { Named } from './pickers';
 
@@ -39,21 +40,10 @@ export function InviteSheet({ team, onClose }: { team: Named; onClose: () => voi
           {link}
         </Text>
       </View>
-      <ButtonRow>
-        <Button
-          primary
-          icon="copy"
-          label="Copy code"
-          className={SHARE_ROW}
-          onPress={() => copy('Code', inviteCode)}
-        />
-        <Button
-          icon="link"
-          label="Copy link"
-          className={SHARE_ROW}
-          onPress={() => copy('Link', link)}
-        />
-      </ButtonRow>
+      <SideBySide>
+        <Button primary icon="copy" label="Copy code" onPress={() => copy('Code', inviteCode)} />
+        <Button icon="link" label="Copy link" onPress={() => copy('Link', link)} />
+      </SideBySide>
       {isOwner && <TextButton label="Replace the code" onPress={replace} />}
     </Sheet>
   );

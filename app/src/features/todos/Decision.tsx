@@ -4,8 +4,9 @@ import { View } from 'react-native';
 import { useIsOnline } from '@/api/connection';
 import { useWrite } from '@/api/writes';
 import { formatPercent } from '@/format/numbers';
-import { Button, ButtonRow, SHARE_ROW } from '@/ui/Button';
+import { Button } from '@/ui/Button';
 import { confirm, showToast, type Question } from '@/ui/overlays';
+import { SideBySide } from '@/ui/SideBySide';
 import { TextSheet } from '@/ui/TextSheet';
 
 export interface DecisionProps {
@@ -50,26 +51,18 @@ export function Decision(props: DecisionProps) {
     <>
       {isOnline ? (
         <View className="w-full max-w-[420px] self-end">
-          <ButtonRow>
-            {rejectLabel && (
-              <Button
-                flat
-                label={rejectLabel}
-                className={SHARE_ROW}
-                onPress={() => setRejecting(true)}
-              />
-            )}
+          <SideBySide>
+            {rejectLabel && <Button flat label={rejectLabel} onPress={() => setRejecting(true)} />}
             {canApprove && (
               <Button
                 flat
                 primary
                 label={approveLabel}
-                className={SHARE_ROW}
                 busy={approval.isPending}
                 onPress={approve}
               />
             )}
-          </ButtonRow>
+          </SideBySide>
         </View>
       ) : (
         <Button flat disabled icon="wifi-off" label="Reconnect to approve" onPress={approve} />
