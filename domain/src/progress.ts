@@ -16,13 +16,15 @@ export function progressOf(
   measures: readonly Measure[],
   stretch: { times: number; over: number } = { times: 1, over: 1 },
 ): number {
+  const times = BigInt(stretch.times);
+  const over = BigInt(stretch.over);
   let numerator = 0n;
   let denominator = 1n;
   let weights = 0n;
   for (const measure of measures) {
     const weight = BigInt(measure.weight);
-    const target = BigInt(measure.target) * BigInt(stretch.over);
-    const completed = BigInt(measure.completed) * BigInt(stretch.times);
+    const target = BigInt(measure.target) * over;
+    const completed = BigInt(measure.completed) * times;
     weights += weight;
     if (completed >= target) {
       numerator += weight * denominator;

@@ -1,7 +1,8 @@
 import { dateOfDay, dayNumber } from '@pacemark/domain/calendar';
 import type { Directory } from '@pacemark/domain/directory';
-import type { CountedPlan, Run } from '@pacemark/domain/insights/counted-plan';
+import type { CountedIndicator, CountedPlan, Run } from '@pacemark/domain/insights/counted-plan';
 import { indicatorGroupOf } from '@pacemark/domain/insights/indicators';
+import { weakestOf } from '@pacemark/domain/insights/running';
 import { runOf } from '@pacemark/domain/insights/trend';
 import { progressWith } from '@pacemark/domain/progress';
 import { dayAt, startOfDay } from '../core/zoned-time.ts';
@@ -29,11 +30,17 @@ function toRun(zone: string, row: RevisedPlan): Run | null {
   );
 }
 
+function toCountedIndicator(row: Omit<CountedIndicator, 'group'> & { id: string }) {
+  const { libraryId, name, unit, target, weight, completed } = row;
+  return { group: indicatorGroupOf(row), libraryId, name, unit, target, weight, completed };
+}
+
 export function toCountedPlan(org: Directory, row: RevisedPlan): CountedPlan {
   const { lastReportAt } = row;
   // Plans share the directory's own strings, which saves memory and makes look-ups quicker.
   const shared = (id: string) => (org.people.get(id) ?? org.teams.get(id))?.id ?? id;
   const indicators = fromJson(row.indicators);
+  const counted = row.status === 'active' ? indicators.map(toCountedIndicator) : NONE;
   const [score] = fromJson(row.scores);
   const [startDay, endDay] = [dayNumber(row.startDate), dayNumber(row.endDate)];
   return {
@@ -53,14 +60,8 @@ export function toCountedPlan(org: Directory, row: RevisedPlan): CountedPlan {
     run: toRun(org.timeZone, row),
     quietSinceDay: dayNumber(row.quietSince),
     lastReportDay: lastReportAt === null ? null : dayAt(org.timeZone, lastReportAt),
-    indicators:
-      row.status === 'active'
-        ? indicators.map((indicator) => {
-            const { libraryId, name, unit, target, weight, completed } = indicator;
-            const group = indicatorGroupOf(indicator);
-            return { group, libraryId, name, unit, target, weight, completed };
-          })
-        : NONE,
+    indicators: counted,
+    weakest: weakestOf(counted),
     waiting: orNone(
       fromJson(row.waiting).map(({ assigneeId, createdAt }) => ({
         reviewerId: shared(assigneeId),

@@ -3,15 +3,14 @@ import type { PlanRow } from '@pacemark/domain/contract/insights-fields';
 import { amountScale, pointScale } from '@pacemark/domain/decimal';
 import type { CountedPlan } from '@pacemark/domain/insights/counted-plan';
 import type { Ranking } from '@pacemark/domain/insights/ranking';
-import { asRunning, forecastFor, weakestOf } from '@pacemark/domain/insights/running';
+import { asRunning, forecastFor } from '@pacemark/domain/insights/running';
 import { points } from '@pacemark/domain/insights/statistics';
 import { daysLeftOf, reasonsFor } from '@pacemark/domain/insights/wording';
 import { nameOf, type Context } from '../core/context.ts';
 import { seenScoreOf } from './seen-plans.ts';
 import type { Columns, Table } from './table.ts';
 
-function describeWeakest(plan: CountedPlan): PlanRow['weakest'] {
-  const weakest = weakestOf(plan);
+function describeWeakest({ weakest }: CountedPlan): PlanRow['weakest'] {
   if (!weakest) return null;
   const { name, unit, completed, target } = weakest.indicator;
   return {

@@ -3,7 +3,7 @@ import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { TableQuery } from '@pacemark/domain/contract/insights-fields';
 import type { Ranking } from '@pacemark/domain/insights/ranking';
 import { invalid } from '@pacemark/domain/refusal';
-import { stringify } from 'csv-stringify/sync';
+import { csvFormatValue, dsvFormat } from 'd3-dsv';
 import { Download } from '../http/handlers.ts';
 
 const ROWS_PER_CHUNK = 500;
@@ -21,23 +21,25 @@ export interface Table<Entry, Row> {
   columns: Columns<Row>;
 }
 
-const toLines = (records: Cell[][], bom = false) =>
-  stringify(records, {
-    bom,
-    escape_formulas: true,
-    record_delimiter: 'windows',
-    // With Windows line ends, a lone line feed in a cell would otherwise go unquoted.
-    quoted_match: /[\r\n;]/,
-    cast: { boolean: String },
-  });
+const BYTE_ORDER_MARK = '\uFEFF';
+const FORMULA_START = /^[=+\-@\t\r＝＋－＠]/;
+/** Where the decimal mark is a comma, spreadsheets split at semicolons. */
+const semicolons = dsvFormat(';');
+
+function toField(cell: Cell): string {
+  if (typeof cell !== 'string') return String(cell ?? '');
+  const text = FORMULA_START.test(cell) ? `'${cell}` : cell;
+  return text.includes(';') ? semicolons.formatValue(text) : csvFormatValue(text);
+}
 
 async function* linesOf<Entry, Row>({ entries, toRow, columns }: Table<Entry, Row>) {
-  yield toLines([Object.keys(columns)], true);
+  yield `${BYTE_ORDER_MARK}${Object.keys(columns).map(toField).join(',')}\r\n`;
   const cells = Object.values(columns);
+  const toLine = (row: Row) => `${cells.map((cellOf) => toField(cellOf(row))).join(',')}\r\n`;
   const all = entries.slice(0, entries.length);
-  for (let start = 0; start < entries.length; start += ROWS_PER_CHUNK) {
-    const rows = all.slice(start, start + ROWS_PER_CHUNK).map((entry) => toRow(entry));
-    yield toLines(rows.map((row) => cells.map((cellOf) => cellOf(row))));
+  for (let start = 0; start < all.length; start += ROWS_PER_CHUNK) {
+    const chunk = all.slice(start, start + ROWS_PER_CHUNK);
+    yield chunk.map((entry) => toLine(toRow(entry))).join('');
     await letOthersRun();
   }
 }

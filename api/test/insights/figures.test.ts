@@ -1,4 +1,6 @@
+import { buffer } from 'node:stream/consumers';
 import { expect, test } from 'vitest';
+import { toCsv } from '../../src/insights/table.ts';
 import { approve, report, startCompany } from '../support/company.ts';
 
 const HUNDRED = [[100, 100]];
@@ -106,4 +108,17 @@ test('an export keeps text as text and numbers as numbers', async () => {
   const [header, line] = (await read('insights/plans?format=csv')).split('\r\n');
   expect(header).toMatch(/^\uFEFFPlan,Owner,/);
   expect(line).toMatch(/^'=1\+1,Zoë 王,North,2027-01-01,2027-03-31,45,50,-5,On track,/);
+});
+
+test.each([
+  ['@SUM(A1)', "'@SUM(A1)"],
+  ['-2+3', "'-2+3"],
+  ['＝1+1', "'＝1+1"],
+  ['=1\n+1', `"'=1\n+1"`],
+  ['a;=1+1', '"a;=1+1"'],
+  ['a "b", c', '"a ""b"", c"'],
+])('an export writes %j as %j', async (name, cell) => {
+  const columns = { Name: (row) => row };
+  const { content } = toCsv({ name: 'x', entries: [name], toRow: (row) => row, columns });
+  expect((await buffer(content)).toString()).toBe(`\uFEFFName\r\n${cell}\r\n`);
 });

@@ -64,6 +64,7 @@ export interface CountedPlan extends Period {
   lastReportDay: number | null;
   /** Empty once it has closed. */
   indicators: readonly CountedIndicator[];
+  weakest: { indicator: CountedIndicator; progress: number } | undefined;
   waiting: readonly WaitingReport[];
   /** At least those of the last 28 days. */
   decisions: readonly Decision[];

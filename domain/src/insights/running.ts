@@ -1,7 +1,7 @@
 import { divideRounded } from '../decimal.ts';
 import { expectedOf, forecastOf, isSilent, paceOf, type Elapsed, type Pace } from '../pace.ts';
 import { FULL_PROGRESS, progressOf } from '../progress.ts';
-import { compareIds, type CountedPlan } from './counted-plan.ts';
+import { compareIds, type CountedIndicator, type CountedPlan } from './counted-plan.ts';
 import { points } from './statistics.ts';
 
 /** A running plan as it stands on one day. */
@@ -58,7 +58,7 @@ export const worstGapFirst = (first: WithGap, second: WithGap) =>
   first.gap - second.gap || compareIds(first.plan, second.plan);
 
 /** The unmet indicator with the least progress; of equals, the heaviest. */
-export function weakestOf({ indicators }: CountedPlan) {
+export function weakestOf(indicators: readonly CountedIndicator[]): CountedPlan['weakest'] {
   return indicators
     .map((indicator) => ({ indicator, progress: progressOf([indicator]) }))
     .filter(({ progress }) => progress < FULL_PROGRESS)
