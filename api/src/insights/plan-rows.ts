@@ -3,7 +3,7 @@ import type { PlanRow } from '@pacemark/domain/contract/insights-fields';
 import { amountScale, pointScale } from '@pacemark/domain/decimal';
 import type { CountedPlan } from '@pacemark/domain/insights/counted-plan';
 import type { Ranking } from '@pacemark/domain/insights/ranking';
-import { asRunning, forecastFor } from '@pacemark/domain/insights/running';
+import { asRunning } from '@pacemark/domain/insights/running';
 import { points } from '@pacemark/domain/insights/statistics';
 import { daysLeftOf, reasonsFor } from '@pacemark/domain/insights/wording';
 import { nameOf, type Context } from '../core/context.ts';
@@ -52,7 +52,7 @@ export function toPlanRow(ctx: Context, plan: CountedPlan): PlanRow {
     expected: running && points(running.expected),
     gap: running && points(running.gap),
     pace: running && running.pace,
-    forecast: running && points(forecastFor(running)),
+    forecast: running && points(running.forecast),
     ifApproved: pointScale.fromScaled(plan.ifApproved),
     pendingReports: plan.waiting.length,
     silent: running?.silent ?? false,

@@ -2,7 +2,6 @@ import { dayNumber } from '@pacemark/domain/calendar';
 import type { Summary } from '@pacemark/domain/contract/insights-cards';
 import type { Team } from '@pacemark/domain/directory';
 import {
-  forecastFor,
   needsAttention,
   runningAmong,
   tallyOf,
@@ -31,7 +30,7 @@ export async function summarise(ctx: Context, team: Team): Promise<Summary> {
   const plans = provisionalOf(plansUnder(team));
   const running = runningAmong(plans, dayNumber(ctx.today));
   const { pace: overallPace, ...standing } = tallyOf(running).standing();
-  const forecasts = running.map(forecastFor).filter((forecast) => forecast !== null);
+  const forecasts = running.map(({ forecast }) => forecast).filter((forecast) => forecast !== null);
   const inNeed = running.filter(needsAttention);
   const [mostUrgent] = ranked(inNeed, worstGapFirst).slice(0, 1);
   const waiting = plans.filter((plan) => plan.waiting.length > 0).flatMap((plan) => plan.waiting);

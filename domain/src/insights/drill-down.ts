@@ -17,7 +17,6 @@ import {
 } from './results.ts';
 import {
   asRunning,
-  forecastFor,
   needsAttention,
   runningAmong,
   worstGapFirst,
@@ -42,7 +41,7 @@ function testsOf(query: DrillDown, today: number): Test[] {
   const named = {
     attention: whileRunning(needsAttention),
     silent: whileRunning(({ silent }) => silent),
-    forecast: whileRunning((running) => forecastFor(running) !== null),
+    forecast: whileRunning(({ forecast }) => forecast !== null),
     reached: hasReached,
     provisional: isProvisional,
   };

@@ -7,9 +7,11 @@ import { points } from './statistics.ts';
 /** A running plan as it stands on one day. */
 export interface RunningPlan extends Elapsed {
   plan: CountedPlan;
+  today: number;
   expected: number;
   gap: number;
   pace: Pace;
+  forecast: number | null;
   quietDays: number;
   silent: boolean;
 }
@@ -19,21 +21,32 @@ export const elapsedOn = ({ startDay, days }: CountedPlan, day: number): Elapsed
   elapsed: Math.min(Math.max(day - startDay, 0), days),
 });
 
-export function asRunning(plan: CountedPlan, today: number): RunningPlan | null {
-  if (plan.status !== 'active' || plan.startDay > today) return null;
+function standingOn(plan: CountedPlan, today: number): RunningPlan {
   const { days, elapsed } = elapsedOn(plan, today);
   const expected = expectedOf({ days, elapsed });
   const quietDays = today - plan.quietSinceDay;
   return {
     plan,
+    today,
     days,
     elapsed,
     expected,
     gap: plan.progress - expected,
     pace: paceOf(plan.progress, expected),
+    forecast: forecastOf(plan.indicators, { days, elapsed }),
     quietDays,
     silent: isSilent(plan.progress, quietDays),
   };
+}
+
+// A changed plan is a new object, so only the date can outdate its standing.
+const standings = new WeakMap<CountedPlan, RunningPlan>();
+
+export function asRunning(plan: CountedPlan, today: number): RunningPlan | null {
+  if (plan.status !== 'active' || plan.startDay > today) return null;
+  let standing = standings.get(plan);
+  if (standing?.today !== today) standings.set(plan, (standing = standingOn(plan, today)));
+  return standing;
 }
 
 export function runningAmong(plans: readonly CountedPlan[], today: number): RunningPlan[] {
@@ -44,8 +57,6 @@ export function runningAmong(plans: readonly CountedPlan[], today: number): Runn
   }
   return found;
 }
-
-export const forecastFor = (running: RunningPlan) => forecastOf(running.plan.indicators, running);
 
 export const isLagging = (pace: Pace) => pace === 'behind' || pace === 'atRisk';
 export const needsAttention = ({ pace, silent }: RunningPlan) => silent || isLagging(pace);
