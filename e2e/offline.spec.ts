@@ -210,7 +210,9 @@ test('a plan that the server now refuses leaves the device', async ({ company, o
     visibility: 'partial',
     visibleDeptIds: [company.north.id],
   });
-  await expect(text(page, 'This plan is not shared with you.')).toBeVisible();
+  // Its cards may each be refused a moment before the plan is.
+  await expect(text(page, 'Secret merger')).toHaveCount(0);
+  await expect(text(page, 'This plan is not shared with you.')).toHaveCount(1);
   await expect.poll(() => stored(page)).not.toContain('Secret merger');
 });
 
