@@ -57,3 +57,16 @@ export async function loadHistory(ctx: OrgContext, planId: string): Promise<Plan
     progress: pointScale.fromScaled(row.progress),
   }));
 }
+
+/** Only the history knows who held the plan when each of these reports was approved. */
+export async function selfApprovedAmong(ctx: OrgContext, planId: string, reportIds: string[]) {
+  if (reportIds.length === 0) return [];
+  const events = await ctx.db
+    .selectFrom('planEvents')
+    .select('reportId')
+    .where('planId', '=', planId)
+    .where('selfApproved', '=', 1)
+    .where('reportId', 'in', reportIds)
+    .execute();
+  return events.map(({ reportId }) => reportId);
+}

@@ -6,6 +6,7 @@ import { attachmentsOf } from '../attachments/attachment-store.ts';
 import { nameOf, type Context } from '../core/context.ts';
 import { pageFrom } from '../core/paging.ts';
 import type { PlanRow, ReportRow } from '../db/tables.ts';
+import { selfApprovedAmong } from '../plans/history.ts';
 import { loadVisiblePlan } from '../plans/visibility.ts';
 import { isScoreSent } from '../scores/score-store.ts';
 import { decidesReport } from './report-decider.ts';
@@ -13,6 +14,8 @@ import { decidesReport } from './report-decider.ts';
 export async function describeReports(ctx: Context, plan: PlanRow, rows: ReportRow[]) {
   const standsForGood = await isScoreSent(ctx, plan);
   const attached = await attachmentsOf(ctx, rows);
+  const approvedIds = rows.filter(({ status }) => status === 'approved').map(({ id }) => id);
+  const selfApprovedIds = await selfApprovedAmong(ctx, plan.id, approvedIds);
   return rows.map((row): Report => ({
     id: row.id,
     planIndicatorId: row.planIndicatorId,
@@ -28,7 +31,7 @@ export async function describeReports(ctx: Context, plan: PlanRow, rows: ReportR
     createdAt: isoInstant(row.createdAt),
     reporterName: nameOf(ctx, row.reporterId),
     reviewerName: row.reviewerId && nameOf(ctx, row.reviewerId),
-    selfApproved: row.status === 'approved' && row.reviewerId === row.reporterId,
+    selfApproved: selfApprovedIds.includes(row.id),
     canTakeBack: row.status === 'approved' && !standsForGood && decidesReport(ctx, plan, row),
   }));
 }

@@ -105,6 +105,9 @@ test('the organisation’s only person plans, approves, reports and scores, show
 });
 
 describe('handing over', () => {
+  const handPlan = async (plan, from, to) =>
+    approve(to, (await from.post(`/plans/${plan.id}/handover`, { toUserId: to.id })).id);
+
   test('a team moves its one pending report, and none of the three approved', async () => {
     const { activePlan, progress, north, ivo, lead, mara } = await startCompany();
     const plan = await activePlan();
@@ -122,11 +125,9 @@ describe('handing over', () => {
     const { activePlan, north, ivo, lead, outsider } = company;
     const plan = await activePlan();
     const batch = await report(ivo, plan, 1);
-    const hand = async (from, to) =>
-      approve(to, (await from.post(`/plans/${plan.id}/handover`, { toUserId: to.id })).id);
-    await hand(ivo, lead);
+    await handPlan(plan, ivo, lead);
     expect(await holdersOf(company, '/todos', batch.id)).toEqual(['head']);
-    await hand(lead, outsider);
+    await handPlan(plan, lead, outsider);
     expect((await outsider.get('/plans?filter=mine')).items).toMatchObject([
       { id: plan.id, departmentId: north.id },
     ]);
@@ -135,6 +136,26 @@ describe('handing over', () => {
     expect(await holdersOf(company, '/todos', (await report(outsider, plan, 1)).id)).toEqual([
       'ivo',
     ]);
+  });
+
+  test('a report is self-approved by who held the plan then, whoever holds it now', async () => {
+    const { activePlan, north, ivo, head, owner } = await startCompany();
+    const plan = await activePlan();
+    const url = `/plans/${plan.id}`;
+    for (const id of [north.id, north.parentId]) await setLeader({ owner }, { id }, owner);
+    const [before, during] = [await report(ivo, plan, 1), await report(ivo, plan, 2)];
+    await approve(owner, before.id);
+    await handPlan(plan, ivo, owner);
+    await approve(owner, during.id);
+
+    const marks = async () => (await head.get(`${url}/reports`)).items;
+    const wanted = [
+      { id: during.id, selfApproved: true },
+      { id: before.id, selfApproved: false },
+    ];
+    expect(await marks()).toMatchObject(wanted);
+    await handPlan(plan, owner, ivo);
+    expect(await marks()).toMatchObject(wanted);
   });
 
   test('happens one at a time, to someone who sees the plan, and not after its close', async () => {
