@@ -76,5 +76,6 @@ export function toCountedPlan(org: Directory, row: RevisedPlan): CountedPlan {
       })),
     ),
     score: score ? { ...score, leaderId: shared(score.leaderId) } : null,
+    standing: null,
   };
 }

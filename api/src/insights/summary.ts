@@ -7,7 +7,6 @@ import {
   tallyOf,
   worstGapFirst,
 } from '@pacemark/domain/insights/running';
-import { ranked } from '@pacemark/domain/insights/ranking';
 import { meanOf } from '@pacemark/domain/insights/statistics';
 import { provisionalOf } from '@pacemark/domain/insights/team-plans';
 import { tellSummary } from '@pacemark/domain/insights/wording';
@@ -32,7 +31,7 @@ export async function summarise(ctx: Context, team: Team): Promise<Summary> {
   const { pace: overallPace, ...standing } = tallyOf(running).standing();
   const forecasts = running.map(({ forecast }) => forecast).filter((forecast) => forecast !== null);
   const inNeed = running.filter(needsAttention);
-  const [mostUrgent] = ranked(inNeed, worstGapFirst).slice(0, 1);
+  const [mostUrgent] = worstGapFirst(inNeed).slice(0, 1);
   const waiting = plans.filter((plan) => plan.waiting.length > 0).flatMap((plan) => plan.waiting);
   const pace = { done: 0, onTrack: 0, behind: 0, atRisk: 0 };
   for (const each of running) pace[each.pace] += 1;

@@ -1,7 +1,9 @@
 import { Readable } from 'node:stream';
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { TableQuery } from '@pacemark/domain/contract/insights-fields';
+import { pointScale } from '@pacemark/domain/decimal';
 import type { Ranking } from '@pacemark/domain/insights/ranking';
+import { FULL_PROGRESS } from '@pacemark/domain/progress';
 import { invalid } from '@pacemark/domain/refusal';
 import { csvFormatValue, dsvFormat } from 'd3-dsv';
 import { Download } from '../http/handlers.ts';
@@ -25,9 +27,20 @@ const BYTE_ORDER_MARK = '\uFEFF';
 const FORMULA_START = /^[=+\-@\t\r＝＋－＠]/;
 /** Where the decimal mark is a comma, spreadsheets split at semicolons. */
 const semicolons = dsvFormat(';');
+const NEEDS_ESCAPING = new RegExp(`${FORMULA_START.source}|[",;\r\n]`);
+
+/** From -100 to 100 in tenths, as nearly every figure is. Printing a decimal is slow. */
+const POINT_TEXTS = Array.from({ length: 2 * FULL_PROGRESS + 1 }, (_, place) =>
+  String(pointScale.fromScaled(place - FULL_PROGRESS)),
+);
+const numberText = (value: number) =>
+  (pointScale.holds(value) && POINT_TEXTS[pointScale.toScaled(value) + FULL_PROGRESS]) ||
+  String(value);
 
 function toField(cell: Cell): string {
+  if (typeof cell === 'number') return numberText(cell);
   if (typeof cell !== 'string') return String(cell ?? '');
+  if (!NEEDS_ESCAPING.test(cell)) return cell;
   const text = FORMULA_START.test(cell) ? `'${cell}` : cell;
   return text.includes(';') ? semicolons.formatValue(text) : csvFormatValue(text);
 }

@@ -5,7 +5,6 @@ import type { Trend, TrendWeek } from '@pacemark/domain/contract/insights-trends
 import { pointScale } from '@pacemark/domain/decimal';
 import { weekOfDay, type CountedPlan } from '@pacemark/domain/insights/counted-plan';
 import { runningByGap } from '@pacemark/domain/insights/drill-down';
-import { ranked } from '@pacemark/domain/insights/ranking';
 import { runningAmong, tallyOf, worstGapFirst } from '@pacemark/domain/insights/running';
 import { points } from '@pacemark/domain/insights/statistics';
 import { allOf, provisionalOf, trendTallyOf } from '@pacemark/domain/insights/team-plans';
@@ -117,7 +116,7 @@ export function listWeekPlans(
     today: dayNumber(ctx.today),
     ownerId: subject.ownerId,
   });
-  const entries = ranked(values, worstGapFirst);
+  const entries = worstGapFirst(values);
   const toRow = ({ plan, progress, expected, change }: WeekValue): PlanRow => ({
     ...toPlanRow(ctx, plan),
     week: {

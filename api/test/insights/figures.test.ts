@@ -117,8 +117,20 @@ test.each([
   ['=1\n+1', `"'=1\n+1"`],
   ['a;=1+1', '"a;=1+1"'],
   ['a "b", c', '"a ""b"", c"'],
-])('an export writes %j as %j', async (name, cell) => {
+  ['a, b', '"a, b"'],
+  ['5" nails', '"5"" nails"'],
+  ['a\nb', '"a\nb"'],
+  ['a\rb', '"a\rb"'],
+  ['\t=1', "'\t=1"],
+  [0, '0'],
+  [-100, '-100'],
+  [-100.1, '-100.1'],
+  [28.8, '28.8'],
+  [100.1, '100.1'],
+  [2.555, '2.555'],
+  [null, ''],
+])('an export writes %j as %j', async (value, cell) => {
   const columns = { Name: (row) => row };
-  const { content } = toCsv({ name: 'x', entries: [name], toRow: (row) => row, columns });
+  const { content } = toCsv({ name: 'x', entries: [value], toRow: (row) => row, columns });
   expect((await buffer(content)).toString()).toBe(`\uFEFFName\r\n${cell}\r\n`);
 });

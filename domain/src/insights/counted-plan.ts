@@ -2,6 +2,7 @@ import type { Audience } from '../audience.ts';
 import type { Period } from '../calendar.ts';
 import type { PlanStatus } from '../plan-rules.ts';
 import type { Measure } from '../progress.ts';
+import type { RunningPlan } from './running.ts';
 
 // In this folder figures are in tenths of a point, and days and weeks are counted from 1970.
 
@@ -69,6 +70,8 @@ export interface CountedPlan extends Period {
   /** At least those of the last 28 days. */
   decisions: readonly Decision[];
   score: SentScore | null;
+  /** Not a fact: what `asRunning` last worked out. Read it only through that. */
+  standing: RunningPlan | null;
 }
 
 /** Breaks ties, so that the pages of a sorted list never overlap. */

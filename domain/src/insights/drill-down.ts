@@ -81,7 +81,7 @@ function byLongestWait<Report>(
 }
 
 export const runningByGap = (plans: readonly CountedPlan[], today: number) =>
-  mapRanking(ranked(runningAmong(plans, today), worstGapFirst), planOf);
+  mapRanking(worstGapFirst(runningAmong(plans, today)), planOf);
 
 /** The plans behind a figure, in the order that their list is shown in. */
 export function plansBehind(

@@ -2,6 +2,7 @@ import { divideRounded } from '../decimal.ts';
 import { expectedOf, forecastOf, isSilent, paceOf, type Elapsed, type Pace } from '../pace.ts';
 import { FULL_PROGRESS, progressOf } from '../progress.ts';
 import { compareIds, type CountedIndicator, type CountedPlan } from './counted-plan.ts';
+import { mapRanking, ranked } from './ranking.ts';
 import { points } from './statistics.ts';
 
 /** A running plan as it stands on one day. */
@@ -39,14 +40,11 @@ function standingOn(plan: CountedPlan, today: number): RunningPlan {
   };
 }
 
-// A changed plan is a new object, so only the date can outdate its standing.
-const standings = new WeakMap<CountedPlan, RunningPlan>();
-
 export function asRunning(plan: CountedPlan, today: number): RunningPlan | null {
   if (plan.status !== 'active' || plan.startDay > today) return null;
-  let standing = standings.get(plan);
-  if (standing?.today !== today) standings.set(plan, (standing = standingOn(plan, today)));
-  return standing;
+  // A changed plan is a new object, so only the date can outdate its standing.
+  if (plan.standing?.today !== today) plan.standing = standingOn(plan, today);
+  return plan.standing;
 }
 
 export function runningAmong(plans: readonly CountedPlan[], today: number): RunningPlan[] {
@@ -61,12 +59,12 @@ export function runningAmong(plans: readonly CountedPlan[], today: number): Runn
 export const isLagging = (pace: Pace) => pace === 'behind' || pace === 'atRisk';
 export const needsAttention = ({ pace, silent }: RunningPlan) => silent || isLagging(pace);
 
-interface WithGap {
-  plan: CountedPlan;
-  gap: number;
+export function worstGapFirst<Entry extends { plan: CountedPlan; gap: number }>(entries: Entry[]) {
+  // Keys made together lie together in memory, and sort faster than the scattered plans.
+  const keyed = entries.map((entry) => ({ entry, gap: entry.gap, id: entry.plan.id }));
+  const ranking = ranked(keyed, (a, b) => a.gap - b.gap || compareIds(a, b));
+  return mapRanking(ranking, ({ entry }) => entry);
 }
-export const worstGapFirst = (first: WithGap, second: WithGap) =>
-  first.gap - second.gap || compareIds(first.plan, second.plan);
 
 /** The unmet indicator with the least progress; of equals, the heaviest. */
 export function weakestOf(indicators: readonly CountedIndicator[]): CountedPlan['weakest'] {
